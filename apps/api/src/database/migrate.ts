@@ -1,0 +1,21 @@
+import { runner } from 'node-pg-migrate';
+import type { Logger } from 'pino';
+
+/** Relative to the package root, where npm runs every script. */
+const MIGRATIONS_DIRECTORY = 'migrations';
+
+export async function applyMigrations(
+    databaseUrl: string,
+    logger: Logger
+): Promise<void> {
+    await runner({
+        databaseUrl,
+        dir: MIGRATIONS_DIRECTORY,
+        direction: 'up',
+        migrationsTable: 'migrations',
+        singleTransaction: true,
+        // Processes that start together migrate one after the other.
+        advisoryLockMode: 'wait',
+        log: (message) => logger.debug(message),
+    });
+}

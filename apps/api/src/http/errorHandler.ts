@@ -1,0 +1,34 @@
+import type { ErrorRequestHandler } from 'express';
+import type { Logger } from 'pino';
+
+import { ApiError } from '@/errors';
+
+/** Returns the status that Express and its body parsers put on their errors. */
+function getHttpStatus(error: unknown): number {
+    return error instanceof Error && 'status' in error
+        ? Number(error.status)
+        : 500;
+}
+
+/** Maps any thrown value to a catalogue error, and logs the unexpected ones. */
+export function convertToApiError(error: unknown, logger: Logger): ApiError {
+    if (error instanceof ApiError) {
+        return error;
+    }
+    const status = getHttpStatus(error);
+    if (status === 413) {
+        return new ApiError('bodyTooLarge');
+    }
+    if (status >= 400 && status < 500) {
+        return new ApiError('invalidRequest');
+    }
+    logger.error({ err: error }, 'Request failed');
+    return new ApiError('internalError');
+}
+
+export function createErrorHandler(logger: Logger): ErrorRequestHandler {
+    return (error, _request, response, _next) => {
+        const { status, code, message } = convertToApiError(error, logger);
+        response.status(status).json({ code, message });
+    };
+}

@@ -1,0 +1,78 @@
+import type { RequestHandler } from 'express';
+import { once } from 'node:events';
+import { createServer as createHttpServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import type { Logger } from 'pino';
+import {
+    Server as SocketServer,
+    type ServerOptions as SocketServerOptions,
+} from 'socket.io';
+
+import type { Settings } from '@/config';
+import type { Clock, ServiceContext } from '@/context';
+import { createDatabase } from '@/database/database';
+import { applyMigrations } from '@/database/migrate';
+import { createApp } from '@/http/app';
+import type { Mailer } from '@/mail/mailer';
+import { createRateLimiters, type RateLimits } from '@/rateLimits';
+import { createPublisher } from '@/realtime/publisher';
+
+export interface ServerOptions {
+    databaseUrl: string;
+    settings: Settings;
+    rateLimits: RateLimits;
+    clock: Clock;
+    logger: Logger;
+    mailer: Mailer;
+    /** Without one, Socket.IO uses its in-memory adapter. */
+    socketAdapter?: SocketServerOptions['adapter'];
+    /** Runs before the API's routes. */
+    middleware?: RequestHandler[];
+}
+
+export interface Server {
+    context: ServiceContext;
+    /** Resolves to the bound port, which the system picks for `port` 0. */
+    listen(port: number, host?: string): Promise<number>;
+    close(): Promise<void>;
+}
+
+export async function createServer(options: ServerOptions): Promise<Server> {
+    const { databaseUrl, settings, logger } = options;
+    await applyMigrations(databaseUrl, logger);
+
+    const database = createDatabase(databaseUrl, logger);
+    const io = new SocketServer({
+        adapter: options.socketAdapter,
+        serveClient: false,
+    });
+    const context: ServiceContext = {
+        settings,
+        database,
+        logger,
+        clock: options.clock,
+        mailer: options.mailer,
+        realtime: createPublisher(io),
+        rateLimiters: createRateLimiters(
+            database.pool,
+            options.rateLimits,
+            settings.authSecret
+        ),
+    };
+    const httpServer = createHttpServer(
+        createApp(context, options.middleware ?? [])
+    );
+    io.attach(httpServer);
+
+    return {
+        context,
+        async listen(port, host) {
+            await once(httpServer.listen(port, host), 'listening');
+            return (httpServer.address() as AddressInfo).port;
+        },
+        async close() {
+            await io.close();
+            await database.pool.end();
+        },
+    };
+}
