@@ -1,0 +1,51 @@
+import {
+    describeDuration,
+    formatCount,
+    formatDuration,
+    formatNumber,
+} from '../numberFormat';
+import type { DistributionBucket, ScoreUnit } from './defineGame';
+
+export function formatOneDecimal(average: number): string {
+    return average.toFixed(1);
+}
+
+export function createPointsUnit(maximumPoints: number): ScoreUnit {
+    return {
+        formatScore: formatNumber,
+        formatAverage: formatNumber,
+        describeScore: (points) =>
+            `${formatNumber(points)} of ${formatNumber(maximumPoints)} points`,
+    };
+}
+
+/** A unit that counts something to avoid, such as mistakes; none is "Perfect". */
+export function createPenaltyUnit(singular: string, plural: string): ScoreUnit {
+    return {
+        formatScore: (count) =>
+            count === 0 ? 'Perfect' : formatCount(count, singular, plural),
+        formatAverage: formatOneDecimal,
+        describeScore: (count, solved) => {
+            const penalty =
+                count === 0
+                    ? `no ${plural}`
+                    : formatCount(count, singular, plural);
+            return solved ? `Solved with ${penalty}` : `Not solved, ${penalty}`;
+        },
+    };
+}
+
+export const SECONDS_UNIT: ScoreUnit = {
+    formatScore: formatDuration,
+    formatAverage: formatDuration,
+    describeScore: (seconds) => `Solved in ${describeDuration(seconds)}`,
+};
+
+export const SECONDS_BUCKETS: DistributionBucket[] = [
+    { label: '<0:15', maximumValue: 14 },
+    { label: '0:15+', maximumValue: 29 },
+    { label: '0:30+', maximumValue: 59 },
+    { label: '1:00+', maximumValue: 119 },
+    { label: '2:00+', maximumValue: 299 },
+    { label: '5:00+', maximumValue: 86_399 },
+];

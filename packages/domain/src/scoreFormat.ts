@@ -1,0 +1,23 @@
+import { type GameId, getGame } from './games';
+
+/** Formats a score in its game's unit: "3/6", "1 mistake", "385", "0:47". */
+export function formatScore(
+    gameId: GameId,
+    value: number,
+    solved: boolean
+): string {
+    return getGame(gameId).unit.formatScore(value, solved);
+}
+
+export function formatAverage(gameId: GameId, average: number): string {
+    return getGame(gameId).unit.formatAverage(average);
+}
+
+/** Formats a score for a screen reader: "Solved in 3 of 6 guesses". */
+export function describeScore(
+    gameId: GameId,
+    value: number,
+    solved: boolean
+): string {
+    return getGame(gameId).unit.describeScore(value, solved);
+}
