@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import type { Settings } from '@/config';
 import type { Database } from '@/database/database';
 import type { Mailer } from '@/mail/mailer';
+import type { PushGateway } from '@/push/pushGateway';
 import type { RateLimiters } from '@/rateLimits';
 import type { Publisher } from '@/realtime/publisher';
 
@@ -19,6 +20,8 @@ export interface ServiceContext {
     clock: Clock;
     logger: Logger;
     mailer: Mailer;
+    /** Undefined when pushes are off. */
+    pushGateway?: PushGateway;
     realtime: Publisher;
     rateLimiters: RateLimiters;
 }

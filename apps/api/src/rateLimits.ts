@@ -12,6 +12,7 @@ export interface RateLimit {
 export const DEFAULT_RATE_LIMITS = {
     signInCodesPerEmail: { count: 5, windowSeconds: 3600 },
     signInCodesPerIp: { count: 100, windowSeconds: 3600 },
+    passkeyChallengesPerIp: { count: 100, windowSeconds: 600 },
     failedInviteLookupsPerIp: { count: 30, windowSeconds: 600 },
     messagesPerUser: { count: 60, windowSeconds: 60 },
 } satisfies Record<string, RateLimit>;
@@ -27,8 +28,15 @@ export interface RateLimiters {
         subject: string,
         errorCode: ErrorCode
     ): Promise<void>;
+    /** Throws `errorCode` if `subject` has no use left; counts nothing. */
+    check(
+        name: RateLimitName,
+        subject: string,
+        errorCode: ErrorCode
+    ): Promise<void>;
     /** Takes back one use that turned out not to count. */
     refund(name: RateLimitName, subject: string): Promise<void>;
+    deleteExpired(): Promise<void>;
 }
 
 export function createRateLimiters(
@@ -63,8 +71,20 @@ export function createRateLimiters(
                     : error;
             }
         },
+        async check(name, subject, errorCode) {
+            const usage = await createLimiter(name).get(getKey(subject));
+            if (usage?.remainingPoints === 0) {
+                throw new ApiError(errorCode);
+            }
+        },
         async refund(name, subject) {
             await createLimiter(name).reward(getKey(subject));
+        },
+        async deleteExpired() {
+            // The library writes `expire` from the system clock.
+            await pool.query('DELETE FROM rate_limits WHERE expire < $1', [
+                Date.now(),
+            ]);
         },
     };
 }

@@ -13,7 +13,9 @@ import type { Clock, ServiceContext } from '@/context';
 import { createDatabase } from '@/database/database';
 import { applyMigrations } from '@/database/migrate';
 import { createApp } from '@/http/app';
+import { startWorker } from '@/jobs/worker';
 import type { Mailer } from '@/mail/mailer';
+import type { PushGateway } from '@/push/pushGateway';
 import { createRateLimiters, type RateLimits } from '@/rateLimits';
 import { createPublisher } from '@/realtime/publisher';
 
@@ -24,6 +26,8 @@ export interface ServerOptions {
     clock: Clock;
     logger: Logger;
     mailer: Mailer;
+    /** Without one, no pushes are sent. */
+    pushGateway?: PushGateway;
     /** Without one, Socket.IO uses its in-memory adapter. */
     socketAdapter?: SocketServerOptions['adapter'];
     /** Runs before the API's routes. */
@@ -52,6 +56,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
         logger,
         clock: options.clock,
         mailer: options.mailer,
+        pushGateway: options.pushGateway,
         realtime: createPublisher(io),
         rateLimiters: createRateLimiters(
             database.pool,
@@ -63,6 +68,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
         createApp(context, options.middleware ?? [])
     );
     io.attach(httpServer);
+    const worker = await startWorker(context);
 
     return {
         context,
@@ -72,6 +78,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
         },
         async close() {
             await io.close();
+            await worker.stop();
             await database.pool.end();
         },
     };

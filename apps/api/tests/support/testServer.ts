@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import pino from 'pino';
-import { afterAll, beforeAll, beforeEach } from 'vitest';
+import { afterAll, beforeAll, beforeEach, expect } from 'vitest';
 
 import { readConfig } from '@/config';
 import { dropDatabase, ensureDatabase } from '@/dev/databases';
 import { createRecordingMailer } from '@/dev/recordingMailer';
+import { createRecordingPushGateway } from '@/dev/recordingPushGateway';
 import { DEFAULT_RATE_LIMITS, type RateLimits } from '@/rateLimits';
 import { createServer, type Server, type ServerOptions } from '@/server';
 import { createClient, signUp } from '@/tests/support/testUser';
@@ -40,19 +41,23 @@ export function setUpTestServer({
 }: TestServerOptions = {}) {
     const databaseName = `daymedal_test_${randomUUID().slice(0, 8)}`;
     const mailer = createRecordingMailer();
+    const pushGateway = createRecordingPushGateway();
+    let databaseUrl: string;
     let now = new Date(DEFAULT_TIME);
     let server: Server;
     let url: string;
 
     beforeAll(async () => {
+        databaseUrl = await ensureDatabase(databaseName);
         server = await createServer({
-            databaseUrl: await ensureDatabase(databaseName),
+            databaseUrl,
             settings: readConfig({ ...TEST_ENVIRONMENT, ...environment })
                 .settings,
             rateLimits: { ...RELAXED_RATE_LIMITS, ...rateLimits },
             clock: { getNow: () => now },
             logger: pino({ level: 'error' }),
             mailer,
+            pushGateway,
             ...overrides,
         });
         url = `http://127.0.0.1:${await server.listen(0, '127.0.0.1')}`;
@@ -69,6 +74,10 @@ export function setUpTestServer({
 
     return {
         mailer,
+        pushGateway,
+        get databaseUrl() {
+            return databaseUrl;
+        },
         get url() {
             return url;
         },
@@ -81,6 +90,16 @@ export function setUpTestServer({
         },
         setTime(time: string) {
             now = new Date(time);
+        },
+        /** Resolves when every job has succeeded, retries included. */
+        async waitForJobs() {
+            await expect
+                .poll(() =>
+                    server.context.database.query(
+                        'SELECT id FROM graphile_worker.jobs'
+                    )
+                )
+                .toEqual([]);
         },
         createUser: (profile?: Parameters<typeof signUp>[2]) =>
             signUp(url, mailer, profile),

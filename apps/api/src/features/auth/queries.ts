@@ -92,3 +92,22 @@ export async function deleteSession(
 ): Promise<void> {
     await database.query('DELETE FROM sessions WHERE id = $1', [sessionId]);
 }
+
+export async function deleteSignInCodeByEmail(
+    database: Queryable,
+    emailHash: Buffer
+): Promise<void> {
+    await database.query('DELETE FROM sign_in_codes WHERE email_hash = $1', [
+        emailHash,
+    ]);
+}
+
+export async function deleteExpiredCredentials(
+    database: Queryable,
+    now: Date
+): Promise<void> {
+    await database.query('DELETE FROM sign_in_codes WHERE expires_at <= $1', [
+        now,
+    ]);
+    await database.query('DELETE FROM sessions WHERE expires_at <= $1', [now]);
+}

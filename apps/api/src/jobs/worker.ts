@@ -1,0 +1,97 @@
+import {
+    Logger as WorkerLogger,
+    run,
+    type Runner,
+    type RunnerOptions,
+    type Task as WorkerTask,
+} from 'graphile-worker';
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { Logger } from 'pino';
+
+import type { ServiceContext } from '@/context';
+import { CRONTAB, type Task, tasks } from '@/jobs/tasks';
+
+/** Workers share the pool with requests, and one more connection listens. */
+const CONCURRENCY = 3;
+const RESTART_DELAY_MS = 2000;
+
+export interface Worker {
+    /** Resolves when the jobs in progress have finished. */
+    stop(): Promise<void>;
+}
+
+function createWorkerLogger(logger: Logger): WorkerLogger {
+    return new WorkerLogger(() => (level: string, message: string) => {
+        if (level === 'error' || level === 'warning') {
+            logger.warn(message);
+        }
+    });
+}
+
+/** The worker stores and logs an error's message, which can quote user data. */
+function bindTask(context: ServiceContext, task: Task): WorkerTask {
+    return async (payload, { job }) => {
+        try {
+            await task(context, payload);
+        } catch (error) {
+            context.logger.warn({ err: error, jobId: job.id }, 'Job failed');
+            throw new Error(`See the server log for jobId ${job.id}`);
+        }
+    };
+}
+
+function createRunnerOptions(context: ServiceContext): RunnerOptions {
+    return {
+        pgPool: context.database.pool,
+        concurrency: CONCURRENCY,
+        noHandleSignals: true,
+        logger: createWorkerLogger(context.logger),
+        crontab: CRONTAB,
+        taskList: Object.fromEntries(
+            Object.entries(tasks).map(([name, task]) => [
+                name,
+                bindTask(context, task),
+            ])
+        ),
+        // Without batching, losing the connection while a job's outcome is
+        // saved is an unhandled rejection. With it, only the runner stops.
+        preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+    };
+}
+
+/** Migrates the job tables, then runs jobs until `stop`, across outages. */
+export async function startWorker(context: ServiceContext): Promise<Worker> {
+    const options = createRunnerOptions(context);
+    const stopRequest = new AbortController();
+
+    async function waitUntilStopped(runner: Runner): Promise<void> {
+        // `stop` rejects only if the runner is already stopping.
+        const stopRunner = (): void => void Promise.allSettled([runner.stop()]);
+        stopRequest.signal.addEventListener('abort', stopRunner);
+        if (stopRequest.signal.aborted) {
+            stopRunner();
+        }
+        await runner.promise;
+        stopRequest.signal.removeEventListener('abort', stopRunner);
+    }
+
+    async function superviseRunner(firstRunner: Runner): Promise<void> {
+        await waitUntilStopped(firstRunner);
+        while (!stopRequest.signal.aborted) {
+            try {
+                await waitUntilStopped(await run(options));
+            } catch (error) {
+                context.logger.warn({ err: error }, 'Worker restart failed');
+                await sleep(RESTART_DELAY_MS);
+            }
+        }
+    }
+
+    const supervision = superviseRunner(await run(options));
+    return {
+        stop() {
+            stopRequest.abort();
+            return supervision;
+        },
+    };
+}
