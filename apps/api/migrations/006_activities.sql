@@ -6,7 +6,7 @@
 CREATE TABLE activities (
     board_id uuid NOT NULL,
     sequence integer NOT NULL,
-    kind text NOT NULL CHECK (kind IN ('join', 'score', 'message', 'reaction')),
+    kind text NOT NULL CHECK (kind IN ('create', 'join', 'score', 'message', 'reaction')),
     -- The read position that covers this row; null if it is never unread.
     channel text CHECK (channel IN ('scores', 'messages')),
     user_id uuid NOT NULL,
@@ -20,6 +20,10 @@ CREATE TABLE activities (
     FOREIGN KEY (board_id, user_id) REFERENCES memberships ON DELETE CASCADE
 );
 CREATE INDEX ON activities (board_id, channel, sequence);
+-- The latest line is the later of these two, however many reactions to other
+-- members follow it.
+CREATE INDEX ON activities (board_id, sequence) WHERE kind <> 'reaction';
+CREATE INDEX ON activities (board_id, target_user_id, sequence) WHERE kind = 'reaction';
 CREATE INDEX ON activities (user_id, board_id);
 CREATE INDEX ON activities (score_id) WHERE score_id IS NOT NULL;
 CREATE INDEX ON activities (message_id) WHERE message_id IS NOT NULL;

@@ -15,6 +15,7 @@ export const DEFAULT_RATE_LIMITS = {
     passkeyChallengesPerIp: { count: 100, windowSeconds: 600 },
     failedInviteLookupsPerIp: { count: 30, windowSeconds: 600 },
     messagesPerUser: { count: 60, windowSeconds: 60 },
+    reportsPerUser: { count: 10, windowSeconds: 3600 },
 } satisfies Record<string, RateLimit>;
 
 export type RateLimitName = keyof typeof DEFAULT_RATE_LIMITS;

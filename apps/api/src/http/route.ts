@@ -121,3 +121,30 @@ export function definePublicRoute<Params, Query, Body, Result = void>(
         },
     };
 }
+
+/** Defines a public route that also takes the caller if a token is sent. */
+export function defineOptionalSessionRoute<Params, Query, Body, Result = void>(
+    definition: RouteContract<Params, Query, Body, Result> & {
+        handle(
+            context: ServiceContext,
+            caller: Caller | undefined,
+            input: RouteInput<Params, Query, Body>
+        ): Promise<NoInfer<Result>>;
+    }
+): Route {
+    return {
+        ...definition,
+        requiresSession: false,
+        async respond(context, request, response) {
+            const caller = request.get('Authorization')
+                ? await authenticateRequest(context, request)
+                : undefined;
+            const input = readInput(definition, request);
+            sendResult(
+                definition,
+                response,
+                await definition.handle(context, caller, input)
+            );
+        },
+    };
+}

@@ -39,3 +39,5 @@ export const boardSchema = z
     .meta({ id: 'Board' });
 
 export type Board = z.infer<typeof boardSchema>;
+
+export type MembershipChanges = z.infer<typeof membershipChangesSchema>;

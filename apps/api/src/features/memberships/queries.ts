@@ -1,6 +1,7 @@
 import type { GameId } from '@daymedal/domain';
 
-import type { Queryable } from '@/database/database';
+import { getOnlyRow, type Queryable } from '@/database/database';
+import type { MembershipChanges } from '@/features/boards/schemas';
 
 export interface Membership {
     boardId: string;
@@ -39,13 +40,83 @@ export async function lockBoardRow(
     );
 }
 
+/** Lists the longest-standing member first. */
 export async function listMemberIds(
     database: Queryable,
     boardId: string
 ): Promise<string[]> {
     const rows = await database.query<{ userId: string }>(
-        'SELECT user_id AS "userId" FROM memberships WHERE board_id = $1',
+        `SELECT user_id AS "userId" FROM memberships WHERE board_id = $1
+        ORDER BY join_order`,
         [boardId]
     );
     return rows.map((row) => row.userId);
+}
+
+export async function countMemberships(
+    database: Queryable,
+    userId: string
+): Promise<number> {
+    const { count } = getOnlyRow(
+        await database.query<{ count: number }>(
+            'SELECT count(*) FROM memberships WHERE user_id = $1',
+            [userId]
+        )
+    );
+    return count;
+}
+
+/** Both read positions start at the end: earlier activity is never unread. */
+export async function insertMembership(
+    transaction: Queryable,
+    membership: {
+        boardId: string;
+        userId: string;
+        joinedAt: Date;
+        joinedPuzzleDay: number;
+    }
+): Promise<void> {
+    await transaction.query(
+        `INSERT INTO memberships (
+            board_id, user_id, joined_at, joined_puzzle_day,
+            scores_read_sequence, messages_read_sequence
+        )
+        SELECT id, $2, $3, $4, activity_sequence, activity_sequence
+        FROM boards WHERE id = $1`,
+        [
+            membership.boardId,
+            membership.userId,
+            membership.joinedAt,
+            membership.joinedPuzzleDay,
+        ]
+    );
+}
+
+/** Returns whether the membership exists. */
+export async function updateMembership(
+    database: Queryable,
+    boardId: string,
+    userId: string,
+    changes: MembershipChanges
+): Promise<boolean> {
+    const rows = await database.query(
+        `UPDATE memberships SET
+            muted = coalesce($3, muted),
+            manual_unread = coalesce($4, manual_unread)
+        WHERE board_id = $1 AND user_id = $2
+        RETURNING 1`,
+        [boardId, userId, changes.muted, changes.manualUnread]
+    );
+    return rows.length > 0;
+}
+
+export async function deleteMembership(
+    transaction: Queryable,
+    boardId: string,
+    userId: string
+): Promise<void> {
+    await transaction.query(
+        'DELETE FROM memberships WHERE board_id = $1 AND user_id = $2',
+        [boardId, userId]
+    );
 }

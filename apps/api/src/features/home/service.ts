@@ -1,0 +1,47 @@
+import { GAME_IDS } from '@daymedal/domain';
+
+import type { Caller, ServiceContext } from '@/context';
+import { formatPreview } from '@/features/home/preview';
+import { listBoardSummaries, listGameStatuses } from '@/features/home/queries';
+import type { Home } from '@/features/home/schemas';
+import { getCurrentPuzzle } from '@/timeZones';
+
+export async function getHome(
+    { database, clock }: ServiceContext,
+    { userId, timeZone }: Caller
+): Promise<Home> {
+    const now = clock.getNow();
+    const puzzles = GAME_IDS.map((gameId) => ({
+        gameId,
+        ...getCurrentPuzzle(gameId, timeZone, now),
+    }));
+    const currentDays = {
+        gameIds: GAME_IDS,
+        puzzleDays: puzzles.map((puzzle) => puzzle.puzzleDay),
+    };
+    const [boards, statuses] = await Promise.all([
+        listBoardSummaries(database, userId, currentDays),
+        listGameStatuses(database, userId, currentDays),
+    ]);
+    return {
+        boards: boards.map((board) => ({
+            id: board.id,
+            gameId: board.gameId,
+            name: board.name,
+            muted: board.muted,
+            isUnread: board.isUnread,
+            lastActivityAt: board.lastActivityAt,
+            lastActivityPreview: formatPreview(board.gameId, board),
+        })),
+        games: puzzles.map(({ gameId, puzzleDay, nextRolloverAt }) => {
+            const status = statuses.find((row) => row.gameId === gameId);
+            return {
+                gameId,
+                puzzleDay,
+                nextRolloverAt: nextRolloverAt.toISOString(),
+                hasPlayed: status?.hasPlayed ?? false,
+                friendsPlayedCount: status?.friendsPlayedCount ?? 0,
+            };
+        }),
+    };
+}
