@@ -39,6 +39,8 @@ const ERROR_CATALOGUE = {
     // Scores
     scoreNotRecognized: [422, 'Couldn’t read a score from that text.'],
     scoreAlreadyPosted: [409, 'Already posted today.'],
+    severalScores: [422, 'That text has several results. Post one at a time.'],
+    scoreIdInUse: [422, 'That score couldn’t be saved. Share it again.'],
 
     // Messages and reactions
     messageNotFound: [404, 'That message is no longer there.'],
@@ -46,6 +48,18 @@ const ERROR_CATALOGUE = {
         429,
         'You’re sending messages too quickly. Wait a minute.',
     ],
+    messageAuthorRequired: [403, 'You can only change your own messages.'],
+    messageIdConflict: [409, 'That message couldn’t be saved. Send it again.'],
+    messageHidden: [
+        403,
+        'You can’t react to a message that’s hidden from you.',
+    ],
+    reactionNotFound: [404, 'That reaction is no longer there.'],
+    reactionScoreNotFound: [404, 'That score is no longer there.'],
+    tooManyEvents: [429, 'That’s too much at once. Try again in a moment.'],
+
+    // Safety
+    tooManyReports: [429, 'Too many reports. Try again in an hour.'],
 } as const satisfies Record<string, readonly [number, string]>;
 
 export type ErrorCode = keyof typeof ERROR_CATALOGUE;

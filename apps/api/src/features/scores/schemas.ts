@@ -42,3 +42,7 @@ export const postedScoreSchema = z
     .meta({ id: 'PostedScore' });
 
 export type PostedScore = z.infer<typeof postedScoreSchema>;
+
+export type Placement = z.infer<typeof placementSchema>;
+
+export type Score = Omit<PostedScore, 'placements'>;

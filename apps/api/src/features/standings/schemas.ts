@@ -84,3 +84,7 @@ export const winTablesSchema = z
     .meta({ id: 'WinTables' });
 
 export type WinTables = z.infer<typeof winTablesSchema>;
+
+export type RankingEntry = z.infer<typeof rankingEntrySchema>;
+
+export type WinCount = z.infer<typeof winCountSchema>;
