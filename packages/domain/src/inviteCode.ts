@@ -21,7 +21,7 @@ const BARE_CODE_PATTERN = new RegExp(
 );
 
 const LINK = String.raw`/JOIN/([A-Z]{4})(?:${DASH}|%2D|%20)?(${DIGITS})`;
-const LABELLED_CODE = String.raw`\bCODE(?:\sIS)?:?\s?["'“‘*]?([${INVITE_CODE_LETTERS}]{4})\s?${DASH}?\s?(${DIGITS})`;
+const LABELLED_CODE = String.raw`\bCODE(?:\sIS)?[:=]?\s?["'“‘*]?([${INVITE_CODE_LETTERS}]{4})\s?${DASH}?\s?(${DIGITS})`;
 
 /** In prose a space is no separator, or "next year 2027" would hold a code. */
 const UNLABELLED_CODE = String.raw`(?<![A-Z0-9/=#@_]|[A-Z0-9][.-])([${INVITE_CODE_LETTERS}]{4})${DASH}?((?=[OIL]{0,3}\d)${DIGITS})(?!${DASH}\w|@)`;
@@ -100,6 +100,10 @@ function overwriteCharacter(
 }
 
 function findFieldCharacters(text: string, previousCharacters: string): string {
+    // Backspace removed only the trailing dash, which formatting would restore.
+    if (text === previousCharacters && text.length === LETTER_COUNT) {
+        return text.slice(0, -1);
+    }
     const characters = removeSeparators(text);
     if (characters.length <= INVITE_CODE_LENGTH) {
         return characters;
@@ -115,7 +119,9 @@ function findFieldCharacters(text: string, previousCharacters: string): string {
         (isBareCode
             ? findInsertedCode(characters, previousCharacters)
             : findCode(text)) ??
-        previousCharacters
+        (characters.length === INVITE_CODE_LENGTH + 1
+            ? characters
+            : previousCharacters)
     );
 }
 

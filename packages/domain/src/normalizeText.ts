@@ -3,13 +3,14 @@ import { replaceShortcodes } from './shortcodes';
 const WHITESPACE_RUN = /[\s\u0085\u2800]+/g;
 const LINE_BREAK = /[\n\r\v\f\u0085\u2028\u2029]/;
 
-/**
- * Control and format characters, variation selectors, skin tones, emoji tags
- * and lone surrogates, which the `u` flag tells from the halves of a pair.
- */
+/** Control and format characters, variation selectors, skin tones and emoji tags. */
 const IGNORED_CHARACTER =
     // oxlint-disable-next-line no-control-regex -- PostgreSQL rejects NUL in text.
-    /[\u0000-\u0008\u000E-\u001F\u007F-\u0084\u0086-\u009F\u00AD\u061C\u180E\u200B-\u200F\u202A-\u202E\u2060-\u206F\uFEFF\uFFFC\u{D800}-\u{DFFF}\u{E0000}-\u{E007F}]|[\uFE00-\uFE0F]|[\u{1F3FB}-\u{1F3FF}]/gu;
+    /[\u0000-\u0008\u000E-\u001F\u007F-\u0084\u0086-\u009F\u00AD\u061C\u180E\u200B-\u200F\u202A-\u202E\u2060-\u206F\uFEFF\uFFFC\u{E0000}-\u{E007F}]|[\uFE00-\uFE0F]|[\u{1F3FB}-\u{1F3FF}]/gu;
+
+/** Half of an emoji, which is left when an app truncates a text. */
+const LONE_SURROGATE =
+    /[\uD800-\uDBFF](?![\uDC00-\uDFFF])|(?<![\uD800-\uDBFF])[\uDC00-\uDFFF]/g;
 
 const FULL_WIDTH_CHARACTER = /[\uFF01-\uFF5E]/g;
 const FULL_WIDTH_OFFSET = 0xfee0;
@@ -26,8 +27,8 @@ const NON_ASCII_DIGIT =
 export const CIRCLED_DIGITS = '⓪①②③④⑤⑥⑦⑧⑨';
 const KEYCAP = /(\d)\u20E3/g;
 
-/** The quote markers that mail and chat apps put before each line. */
-const QUOTE_PREFIX = /^(?:> ?)+/gm;
+/** The quote markers that mail and chat apps put before each line, also once lines are joined. */
+const QUOTE_PREFIX = /(?<!\S)(?:> ?)+/g;
 
 function toAsciiDigit(digit: string): string {
     const code = digit.charCodeAt(0);
@@ -49,6 +50,7 @@ function collapseWhitespace(text: string): string {
  */
 export function normalizeText(text: string): string {
     const asciiText = text
+        .replace(LONE_SURROGATE, '')
         .replace(IGNORED_CHARACTER, '')
         .replace(FULL_WIDTH_CHARACTER, (character) =>
             String.fromCharCode(character.charCodeAt(0) - FULL_WIDTH_OFFSET)

@@ -129,7 +129,7 @@ export const crossword = defineGame({
         {
             name: 'a crossword other than the New York Times Mini',
             pattern: createPattern(
-                String.raw`I\s(?:just\s)?solved\s(?:(?!I\ssolved|${PUBLISHER}\s(?:Mini|Midi|Daily)).){0,60}?Crossword\sin\s\d`
+                String.raw`I\s(?:just\s)?solved\s(?=(?:(?!I\ssolved|${PUBLISHER}\s(?:Mini|Midi|Daily)).){0,60}?Crossword\sin\s\d)`
             ),
         },
     ],

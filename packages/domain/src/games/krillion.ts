@@ -121,7 +121,7 @@ export const krillion = defineGame({
         {
             name: 'a Krillion pack',
             pattern: createPattern(
-                String.raw`Krillion\s(?![∞♾${ARCHIVE_MARK}]|:infinity:|Krillion)(?:${SHORTCODE}|[^\s#]{1,12})\s?# ?\d`
+                String.raw`Krillion\s(?![∞♾${ARCHIVE_MARK}]|:infinity:)(?:${SHORTCODE}|[^\sa-z#]{1,12})\s?# ?\d`
             ),
         },
     ],

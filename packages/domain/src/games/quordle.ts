@@ -22,7 +22,7 @@ const FAILED_WORD_EMOJI = '🟥';
 
 /** Words come in pairs, so a single keycap is from a comment. */
 const WORD_PAIR_PATTERN = createPattern(
-    `([${CIRCLED_DIGITS}🔟${FAILED_WORD_EMOJI}]) ?([${CIRCLED_DIGITS}🔟${FAILED_WORD_EMOJI}])`
+    `([${CIRCLED_DIGITS}🔟${FAILED_WORD_EMOJI}])([${CIRCLED_DIGITS}🔟${FAILED_WORD_EMOJI}])`
 );
 
 function parseWordValue(emoji: string): number {

@@ -78,14 +78,15 @@ export const wordle = defineGame({
     resetTimezone: 'local',
     unit: SIX_GUESSES_UNIT,
     distributionBuckets: SIX_GUESSES_BUCKETS,
+    // "Wordle 2 days in a row" and "Wordle 3/6" name no puzzle.
     headerPattern: createPattern(
-        String.raw`${WORD_START}Wordle${EMPHASIS}\s#?(${NUMBER})(?!/)`
+        String.raw`${WORD_START}Wordle${EMPHASIS}\s#?(?!\d{1,2} [a-z]{2})(${NUMBER})(?!/)`
     ),
     otherModes: [
         {
             name: 'a Wordle in another language',
             pattern: createPattern(
-                String.raw`${WORD_START}Wordle ?\([a-z]{2,3}\)`
+                String.raw`${WORD_START}Wordle ?\([a-z]{2}\)`
             ),
         },
         {
