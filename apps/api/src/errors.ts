@@ -6,6 +6,7 @@ const ERROR_CATALOGUE = {
     invalidRequest: [400, 'That request isn’t valid.'],
     routeNotFound: [404, 'Not found'],
     bodyTooLarge: [413, 'That’s too much to send at once (100 kB at most).'],
+    referenceDeleted: [404, 'That was just deleted.'],
     internalError: [500, 'Something went wrong on our side. Try again.'],
 
     // Accounts
@@ -19,6 +20,14 @@ const ERROR_CATALOGUE = {
         503,
         'We couldn’t send the email. Try again in a moment.',
     ],
+    passkeyInvalid: [400, 'We couldn’t verify that passkey. Try again.'],
+    passkeyUnknown: [400, 'That passkey no longer belongs to an account. Sign in with your email.'],
+    passkeyNotFound: [404, 'That passkey has already been removed.'],
+    passkeyAlreadyRegistered: [409, 'That passkey has already been added.'],
+    tooManyPasskeyAttempts: [429, 'Too many passkey tries. Wait 10 minutes and try again.'],
+    photoInvalid: [422, 'We couldn’t read that photo. Use a JPEG, PNG or WebP of up to 64 megapixels.'],
+    photoTooLarge: [413, 'That photo is too large (5 MB at most).'],
+    photoNotFound: [404, 'This photo isn’t available.'],
 
     // Boards and invites
     boardNotFound: [404, 'This leaderboard isn’t available.'],

@@ -3,6 +3,7 @@ import { systemClock } from '@/context';
 import { createLogger } from '@/logger';
 import { createSmtpMailer } from '@/mail/mailer';
 import { DEFAULT_RATE_LIMITS } from '@/rateLimits';
+import { createPostgresAdapter } from '@/realtime/postgresAdapter';
 import { createServer } from '@/server';
 
 const config = readConfig(process.env);
@@ -14,6 +15,7 @@ const server = await createServer({
     clock: systemClock,
     logger,
     mailer: createSmtpMailer(config.smtpUrl, config.mailFrom),
+    socketAdapter: createPostgresAdapter(config.databaseUrl, logger),
 });
 logger.info({ port: await server.listen(config.port) }, 'Listening');
 

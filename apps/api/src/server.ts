@@ -17,6 +17,10 @@ import { startWorker } from '@/jobs/worker';
 import type { Mailer } from '@/mail/mailer';
 import type { PushGateway } from '@/push/pushGateway';
 import { createRateLimiters, type RateLimits } from '@/rateLimits';
+import {
+    acceptConnections,
+    MAX_SOCKET_FRAME_BYTES,
+} from '@/realtime/connections';
 import { createPublisher } from '@/realtime/publisher';
 
 export interface ServerOptions {
@@ -49,6 +53,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
     const io = new SocketServer({
         adapter: options.socketAdapter,
         serveClient: false,
+        maxHttpBufferSize: MAX_SOCKET_FRAME_BYTES,
     });
     const context: ServiceContext = {
         settings,
@@ -67,6 +72,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
     const httpServer = createHttpServer(
         createApp(context, options.middleware ?? [])
     );
+    acceptConnections(io, context);
     io.attach(httpServer);
     const worker = await startWorker(context);
 

@@ -11,13 +11,16 @@ import { safetyRoutes } from '@/features/safety/routes';
 import { scoreRoutes } from '@/features/scores/routes';
 import { standingsRoutes } from '@/features/standings/routes';
 import { statsRoutes } from '@/features/stats/routes';
+import { notificationRoutes } from '@/features/notifications/routes';
+import { passkeyRoutes } from '@/features/passkeys/routes';
+import { photoRoutes } from '@/features/photos/routes';
 import { userRoutes } from '@/features/users/routes';
 import type { Route } from '@/http/route';
 
 export const routes: Route[] = [
     ...healthRoutes,
     ...authRoutes,
-    ...userRoutes,
+    ...passkeyRoutes, ...userRoutes, ...photoRoutes, ...notificationRoutes,
     ...homeRoutes,
     ...boardRoutes,
     ...inviteRoutes,

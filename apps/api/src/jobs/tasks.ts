@@ -1,5 +1,6 @@
 import type { ServiceContext } from '@/context';
 import { runNotificationJob } from '@/features/notifications/jobs';
+import { runReportMailJob } from '@/features/safety/jobs';
 import { deleteExpiredRows } from '@/jobs/cleanup';
 
 /** A task that rejects is retried, so it must be safe to run twice. */
@@ -7,6 +8,7 @@ export type Task = (context: ServiceContext, payload: unknown) => Promise<void>;
 
 export const tasks: Record<string, Task> = {
     sendNotification: runNotificationJob,
+    sendReportMail: runReportMailJob,
     deleteExpiredRows,
 };
 

@@ -22,3 +22,5 @@ export const reactionSchema = reactionInputSchema
         sequence: z.number(),
     })
     .meta({ id: 'Reaction' }) satisfies z.ZodType<Reaction>;
+
+export const reactionParamsSchema = z.object({ id: idSchema });
