@@ -112,3 +112,11 @@ it.each([
         message: expect.stringContaining(modeName),
     });
 });
+
+it('does not take the final score of a player map that follows a cut result', () => {
+    expect(
+        parseRefusal(
+            `MapTap January 10\n97🔥 88🎉 93🏆 71🤗 84👏\nRiver Ports\n${BODY}`
+        ).reason
+    ).toBe('incomplete');
+});

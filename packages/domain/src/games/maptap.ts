@@ -115,7 +115,10 @@ function parseResult({ header, body, latestEpochDay }: Segment): ParseOutcome {
 
     const puzzleDay = epochDay - toEpochDay(DAY_ZERO_DATE);
     const total = findMatch(body, TOTAL_PATTERN);
-    if (total?.[1] === undefined) {
+    const roundsText = body.slice(0, total?.index);
+    // After a second row of rounds, the total is that of a headerless player map.
+    const roundRowCount = roundsText.match(ROUND_ROW_PATTERN)?.length ?? 0;
+    if (total?.[1] === undefined || roundRowCount > 1) {
         return refuseIncomplete(NAME, 'its final score', puzzleDay);
     }
     const value = parsePoints(total[1], MAX_POINTS);
@@ -126,7 +129,7 @@ function parseResult({ header, body, latestEpochDay }: Segment): ParseOutcome {
         );
     }
 
-    const rounds = findRounds(body.slice(0, total.index));
+    const rounds = findRounds(roundsText);
     const lines = [
         `www.maptap.gg ${MONTH_NAMES[monthIndex]} ${day}`,
         rounds.map((round) => round.text).join(' '),

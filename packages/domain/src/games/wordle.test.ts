@@ -79,3 +79,10 @@ it.each([
         message: expect.stringContaining(modeName),
     });
 });
+
+it.each([
+    ['**Wordle 2,031 3/6**', 'Wordle 2,031 3/6'],
+    ['**Wordle 2,031 3/6***', 'Wordle 2,031 3/6*'],
+])('tells bold from hard mode in %s', (text, rawText) => {
+    expect(parseScore(text).rawText).toBe(rawText);
+});

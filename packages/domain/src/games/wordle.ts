@@ -39,8 +39,10 @@ const PALETTE: Palette = {
 };
 
 const MILESTONE = String.raw`(?:(?:${EMOJI}|${SHORTCODE})\s?){0,3}`;
+/** Two asterisks close Markdown bold; one, or three, include the mark. */
+const HARD_MODE_MARK = String.raw`\\?\*(?:\*\*)?(?!\*)`;
 const SCORE_PATTERN = createPattern(
-    String.raw`^${EMPHASIS}\s?${MILESTONE}(${GUESS_SCORE})(\\?\*)?`
+    String.raw`^${EMPHASIS}\s?${MILESTONE}(${GUESS_SCORE})(${HARD_MODE_MARK})?`
 );
 
 function parseResult({ header, body }: Segment): ParseOutcome {

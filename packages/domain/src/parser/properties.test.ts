@@ -26,6 +26,12 @@ function replaceDigits(text: string, zeroCode: number): string {
     );
 }
 
+function insertLine(text: string, index: number, line: string): string {
+    const lines = text.split('\n');
+    lines.splice(index % (lines.length + 1), 0, line);
+    return lines.join('\n');
+}
+
 const transformation = fc.constantFrom<(text: string) => string>(
     (text) => text.replace(/\r?\n/g, '\r\n'),
     (text) => text.replace(/[\r\n]+/g, ' '),
@@ -140,14 +146,41 @@ it('keeps a comment out of rawText wherever it is inserted', () => {
             comment,
             fc.nat(),
             ({ text, sharedAt }, insertion, index) => {
-                const lines = text.split('\n');
-                lines.splice(index % (lines.length + 1), 0, insertion);
+                const decoratedText = insertLine(text, index, insertion);
 
                 expect(
                     JSON.stringify(
-                        parseShareText(lines.join('\n'), new Date(sharedAt))
+                        parseShareText(decoratedText, new Date(sharedAt))
                     )
                 ).not.toContain(SPOILER);
+            }
+        ),
+        OPTIONS
+    );
+});
+
+it('never gives another value because of a comment between lines', () => {
+    fc.assert(
+        fc.property(
+            validCase,
+            comment,
+            fc.nat(),
+            ({ text, sharedAt, expected }, insertion, index) => {
+                const { scores } = parseShareText(
+                    insertLine(text, index, insertion),
+                    new Date(sharedAt)
+                );
+
+                expect(expected).toEqual(
+                    expect.arrayContaining(
+                        scores.map(({ gameId, puzzleDay, value, solved }) => ({
+                            gameId,
+                            puzzleDay,
+                            value,
+                            solved,
+                        }))
+                    )
+                );
             }
         ),
         OPTIONS
