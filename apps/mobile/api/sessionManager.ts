@@ -1,0 +1,59 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { Persister } from '@tanstack/react-query-persist-client';
+
+import type { Session } from '@/api/types';
+import type { Adapters } from '@/platform/adapters';
+import { resetAccountStores } from '@/stores/registry';
+import { setUser, useTokenStore, useUserStore } from '@/stores/sessionStore';
+import { showToast } from '@/toast';
+
+/** Keeps the token, the user and the account's data on this phone in step. */
+export interface SessionManager {
+    /** Loads the stored token; the stores must be hydrated first. */
+    restore: () => Promise<void>;
+    start: (session: Session) => Promise<void>;
+    /** Returns to Sign-in, keeping unsent posts for the same user. */
+    expire: () => void;
+    /** Removes everything of the account from this phone. */
+    end: () => Promise<void>;
+}
+
+export function createSessionManager(
+    { tokenStore }: Adapters,
+    queryClient: QueryClient,
+    persister: Persister
+): SessionManager {
+    async function clearTokenAndCache(): Promise<void> {
+        useTokenStore.setState({ token: null });
+        queryClient.clear();
+        await Promise.all([tokenStore.clear(), persister.removeClient()]);
+    }
+
+    return {
+        async restore() {
+            // The iOS keychain survives uninstalling; the stored user does not.
+            if (useUserStore.getState().user) {
+                useTokenStore.setState({ token: await tokenStore.read() });
+            } else {
+                await tokenStore.clear();
+            }
+        },
+        async start({ token, user }) {
+            if (useUserStore.getState().user?.id !== user.id) {
+                resetAccountStores();
+                queryClient.clear();
+            }
+            await tokenStore.write(token);
+            setUser(user);
+            useTokenStore.setState({ token });
+        },
+        expire() {
+            void clearTokenAndCache();
+            showToast('You’ve been signed out. Sign in to continue.');
+        },
+        async end() {
+            resetAccountStores();
+            await clearTokenAndCache();
+        },
+    };
+}

@@ -1,0 +1,65 @@
+import { getDevServerUrl } from '@/dev/serverUrl';
+import type { Adapters } from '@/platform/adapters';
+import type { LinksAdapter } from '@/platform/links';
+import type { NetworkAdapter } from '@/platform/network';
+import { createPhoneAdapters } from '@/platform/phoneAdapters';
+import type { TokenStore } from '@/platform/tokenStore';
+
+const TOKEN_KEY = 'dev.token';
+/** Lets a browser test point the page at its own server. */
+const SERVER_URL_KEY = 'dev.serverUrl';
+
+/** Calls `listener` with the `detail` of each such event on `window`. */
+export function subscribeToWindowEvent<Detail>(
+    name: string,
+    listener: (detail: Detail) => void
+): () => void {
+    const handleEvent = (event: Event): void =>
+        listener((event as CustomEvent<Detail>).detail);
+    window.addEventListener(name, handleEvent);
+    return () => window.removeEventListener(name, handleEvent);
+}
+
+const tokenStore: TokenStore = {
+    read: async () => localStorage.getItem(TOKEN_KEY),
+    write: async (token) => localStorage.setItem(TOKEN_KEY, token),
+    clear: async () => localStorage.removeItem(TOKEN_KEY),
+};
+
+const network: NetworkAdapter = {
+    subscribe(onChange) {
+        onChange(navigator.onLine);
+        const unsubscribers = ['online', 'offline'].map((name) =>
+            subscribeToWindowEvent(name, () => onChange(navigator.onLine))
+        );
+        return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+    },
+};
+
+/** `?link=` is the link that launched the app; `dev:link` opens one later. */
+const links: LinksAdapter = {
+    getInitialUrl: async () => new URLSearchParams(location.search).get('link'),
+    subscribe: (onUrl) => subscribeToWindowEvent('dev:link', onUrl),
+    openUrl: async (url) => window.open(url, '_blank', 'noopener'),
+    openSystemSettings: async () => alert('The phone’s settings would open.'),
+};
+
+/** The phone's adapters, with stand-ins for what a browser lacks. */
+export function createBrowserAdapters(): Adapters {
+    const serverUrl =
+        localStorage.getItem(SERVER_URL_KEY) ??
+        getDevServerUrl(location.hostname);
+    const phoneAdapters = createPhoneAdapters(serverUrl);
+    return {
+        ...phoneAdapters,
+        tokenStore,
+        network,
+        links,
+        clipboard: {
+            ...phoneAdapters.clipboard,
+            readText: () => navigator.clipboard.readText().catch(() => ''),
+            // A browser cannot tell without reading.
+            hasText: async () => true,
+        },
+    };
+}

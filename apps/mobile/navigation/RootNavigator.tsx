@@ -1,0 +1,70 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ReactNode, useState } from 'react';
+
+import { UserContext } from '@/hooks/useUser';
+import { AppListeners, SignedInListeners } from '@/navigation/Listeners';
+import { createNavigationTheme } from '@/navigation/navigationTheme';
+import { navigationRef, type RouteParams } from '@/navigation/routes';
+import { getModalOptions, getStackOptions } from '@/navigation/screenOptions';
+import { HomeScreen } from '@/screens/HomeScreen';
+import { SignInScreen } from '@/screens/SignInScreen';
+import { useSessionStatus, useUserStore } from '@/stores/sessionStore';
+import { useTheme } from '@/theme';
+
+const Stack = createNativeStackNavigator<RouteParams>();
+
+export function RootNavigator(): ReactNode {
+    const theme = useTheme();
+    const status = useSessionStatus();
+    const user = useUserStore((state) => state.user);
+    const [rootRouteName, setRootRouteName] = useState<string>();
+
+    function updateRootRouteName(): void {
+        setRootRouteName(navigationRef.getRootState()?.routes[0]?.name);
+    }
+
+    return (
+        <UserContext value={user}>
+            <NavigationContainer
+                ref={navigationRef}
+                theme={createNavigationTheme(theme)}
+                onReady={updateRootRouteName}
+                onStateChange={updateRootRouteName}
+            >
+                <Stack.Navigator screenOptions={getStackOptions(theme)}>
+                    {status === 'signedOut' && (
+                        <Stack.Group>
+                            <Stack.Screen
+                                name="SignIn"
+                                component={SignInScreen}
+                                options={{
+                                    title: 'Sign in',
+                                    headerShown: false,
+                                }}
+                            />
+                        </Stack.Group>
+                    )}
+                    {status === 'ready' && (
+                        <>
+                            <Stack.Group>
+                                <Stack.Screen
+                                    name="Home"
+                                    component={HomeScreen}
+                                    options={{ headerShown: false }}
+                                />
+                            </Stack.Group>
+                            <Stack.Group screenOptions={getModalOptions}>
+                                {null}
+                            </Stack.Group>
+                        </>
+                    )}
+                </Stack.Navigator>
+                <AppListeners />
+                {status === 'ready' && rootRouteName === 'Home' && (
+                    <SignedInListeners />
+                )}
+            </NavigationContainer>
+        </UserContext>
+    );
+}

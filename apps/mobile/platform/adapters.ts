@@ -1,0 +1,19 @@
+import type { AxiosAdapter } from 'axios';
+import type { io } from 'socket.io-client';
+
+import type { ClipboardAdapter } from '@/platform/clipboard';
+import type { LinksAdapter } from '@/platform/links';
+import type { NetworkAdapter } from '@/platform/network';
+import type { TokenStore } from '@/platform/tokenStore';
+
+/** Everything outside JavaScript that the app uses. Entry points supply it. */
+export interface Adapters {
+    serverUrl: string;
+    sendHttpRequest: AxiosAdapter;
+    createSocket: typeof io;
+    getTimeZone(): string;
+    tokenStore: TokenStore;
+    network: NetworkAdapter;
+    clipboard: ClipboardAdapter;
+    links: LinksAdapter;
+}

@@ -1,0 +1,22 @@
+import { getAdapter } from 'axios';
+import { getCalendars } from 'expo-localization';
+import { io } from 'socket.io-client';
+
+import type { Adapters } from '@/platform/adapters';
+import { phoneClipboard } from '@/platform/clipboard';
+import { phoneLinks } from '@/platform/links';
+import { createPhoneNetwork } from '@/platform/network';
+import { secureTokenStore } from '@/platform/tokenStore';
+
+export function createPhoneAdapters(serverUrl: string): Adapters {
+    return {
+        serverUrl,
+        sendHttpRequest: getAdapter('xhr'),
+        createSocket: io,
+        getTimeZone: () => getCalendars()[0].timeZone ?? 'UTC',
+        tokenStore: secureTokenStore,
+        network: createPhoneNetwork(serverUrl),
+        clipboard: phoneClipboard,
+        links: phoneLinks,
+    };
+}

@@ -1,0 +1,28 @@
+import { usePendingPostsStore } from '@/stores/pendingPostsStore';
+import { useUserStore } from '@/stores/sessionStore';
+
+interface RegisteredStore {
+    persist: { rehydrate(): Promise<void> | void };
+    getInitialState(): object;
+    setState(state: object): unknown;
+}
+
+/** Emptied on sign-out, and when another account signs in. */
+const ACCOUNT_STORES: RegisteredStore[] = [useUserStore, usePendingPostsStore];
+
+/** Kept across accounts, or filled before there is one. */
+const DEVICE_STORES: RegisteredStore[] = [];
+
+export const PERSISTED_STORES = [...ACCOUNT_STORES, ...DEVICE_STORES];
+
+export async function hydrateStores(): Promise<void> {
+    await Promise.all(
+        PERSISTED_STORES.map(async (store) => store.persist.rehydrate())
+    );
+}
+
+export function resetAccountStores(): void {
+    for (const store of ACCOUNT_STORES) {
+        store.setState(store.getInitialState());
+    }
+}

@@ -1,0 +1,32 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
+import { setUpTests } from 'react-native-reanimated';
+
+import { resetMemory } from '@/tests/support/resetMemory';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+    require('@react-native-async-storage/async-storage/jest/async-storage-mock')
+);
+jest.mock('react-native-keyboard-controller', () =>
+    require('react-native-keyboard-controller/jest')
+);
+jest.mock(
+    'react-native-safe-area-context',
+    () => require('react-native-safe-area-context/jest/mock').default
+);
+jest.mock('expo-crypto', () => ({
+    randomUUID: require('node:crypto').randomUUID,
+}));
+
+setUpTests();
+configure({ asyncUtilTimeout: 5000 });
+
+beforeEach(async () => {
+    jest.useFakeTimers({ now: new Date('2027-01-10T12:00:00Z') });
+    await resetMemory();
+    await AsyncStorage.clear();
+});
+
+afterEach(() => {
+    jest.clearAllTimers();
+});

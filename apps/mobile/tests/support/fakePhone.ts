@@ -1,0 +1,71 @@
+import { act } from '@testing-library/react-native';
+import { EventEmitter } from 'node:events';
+
+import type { Adapters } from '@/platform/adapters';
+import type { FakeServer } from '@/tests/support/fakeServer';
+
+/** The phone outside the app; it outlives a restart of the app. */
+export function createFakePhone(server: FakeServer) {
+    const events = new EventEmitter();
+    const state = {
+        token: null as string | null,
+        clipboardText: '',
+        initialUrl: null as string | null,
+        timeZone: 'UTC',
+    };
+
+    function createSubscriber<Payload>(name: string) {
+        return (listener: (payload: Payload) => void) => {
+            events.on(name, listener);
+            return () => void events.off(name, listener);
+        };
+    }
+
+    function emit(name: string, payload?: unknown) {
+        return act(async () => void events.emit(name, payload));
+    }
+
+    const adapters = {
+        serverUrl: 'https://daymedal.example',
+        sendHttpRequest: server.sendHttpRequest,
+        createSocket: (() => server.socket) as never,
+        getTimeZone: () => state.timeZone,
+        tokenStore: {
+            read: async () => state.token,
+            write: async (token: string) => void (state.token = token),
+            clear: async () => void (state.token = null),
+        },
+        network: {
+            subscribe(onChange: (isOnline: boolean) => void) {
+                onChange(server.state.isReachable);
+                return createSubscriber<boolean>('network')(onChange);
+            },
+        },
+        clipboard: {
+            readText: jest.fn(async () => state.clipboardText),
+            hasText: async () => state.clipboardText !== '',
+            copyText: async (text: string) => (state.clipboardText = text),
+            SystemPasteButton:
+                null as Adapters['clipboard']['SystemPasteButton'],
+        },
+        links: {
+            getInitialUrl: async () => state.initialUrl,
+            subscribe: createSubscriber<string>('url'),
+            openUrl: jest.fn(async () => true),
+            openSystemSettings: jest.fn(async () => {}),
+        },
+    } satisfies Adapters;
+
+    return {
+        adapters,
+        state,
+        openLink: (url: string) => emit('url', url),
+        setOnline(isOnline: boolean) {
+            server.state.isReachable = isOnline;
+            server.socket.connected &&= isOnline;
+            return emit('network', isOnline);
+        },
+    };
+}
+
+export type FakePhone = ReturnType<typeof createFakePhone>;
