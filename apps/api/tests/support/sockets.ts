@@ -1,4 +1,4 @@
-import type { Mention, Message, ServerEvents } from '@daymedal/domain';
+import type { Message, MessageContent, ServerEvents } from '@daymedal/domain';
 import { randomUUID } from 'node:crypto';
 import { io } from 'socket.io-client';
 import { expect, onTestFinished } from 'vitest';
@@ -51,7 +51,7 @@ export async function connectSocket(
         sendMessage: (
             boardId: string,
             text: string,
-            { id = randomUUID() as string, mentions = [] as Mention[] } = {}
+            { id = randomUUID(), mentions = [] }: Partial<MessageContent> = {}
         ): Promise<Message> =>
             requestData('message:send', { id, boardId, text, mentions }),
         /** Resolves to all payloads of `name` once there are `count`. */
