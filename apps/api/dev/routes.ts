@@ -1,4 +1,4 @@
-import { Router } from 'express';
+import express, { Router } from 'express';
 import { z } from 'zod';
 
 import type { ServiceContext } from '@/context';
@@ -30,7 +30,7 @@ export function createDevRoutes({
         response.json({ logins });
     });
 
-    router.post('/sessions', async (request, response) => {
+    router.post('/sessions', express.json(), async (request, response) => {
         const { email } = parseInput(requestCodeSchema, request.body);
         const user = await upsertUser(
             context.database,

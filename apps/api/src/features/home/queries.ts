@@ -75,7 +75,10 @@ const BOARD_SUMMARIES_SQL = `
         latest.created_at AS "lastActivityAt",
         latest.kind, users.name AS "authorName", scores.value, scores.solved,
         CASE WHEN latest.kind = 'message' AND NOT ${IS_MESSAGE_HIDDEN}
-            THEN left(messages.text, ${MAX_PREVIEW_TEXT_LENGTH + 1})
+            THEN left(
+                regexp_replace(messages.text, '^\\s+', ''),
+                ${MAX_PREVIEW_TEXT_LENGTH + 1}
+            )
         END AS text,
         reactions.emoji, latest.channel
     FROM memberships AS viewer
