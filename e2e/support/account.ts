@@ -59,7 +59,7 @@ export async function createAccount(
             forceNew: true,
         });
         const answer = await socket
-            .emitWithAck(eventName as string, payload)
+            .emitWithAck(eventName, payload)
             .finally(() => socket.close());
         if (!answer.ok) {
             throw new Error(`${eventName} was refused: ${answer.error.code}`);
