@@ -66,3 +66,13 @@ export function getCurrentPuzzleDay(
         ? cached.puzzleDay
         : cached.puzzleDay + 1 + Math.floor(daysSinceRollover);
 }
+
+/** Formats the time today, the weekday within a week, and the date before. */
+export function formatActivityTime(timestamp: string, now: Date): string {
+    const time = dayjs(timestamp);
+    const dayCount = dayjs(now).startOf('day').diff(time.startOf('day'), 'day');
+    if (dayCount <= 0) {
+        return formatTime(timestamp);
+    }
+    return time.format(dayCount < 7 ? 'ddd' : 'MMM D');
+}

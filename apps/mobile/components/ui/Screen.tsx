@@ -40,10 +40,7 @@ export function ScreenFooter({
     );
 }
 
-interface ScreenProps extends Pick<
-    ScrollViewProps,
-    'refreshControl' | 'contentContainerStyle'
-> {
+interface ScreenProps extends ScrollViewProps {
     children: ReactNode;
     footer?: ReactNode;
     /** Set to false on a route without a navigation header. */
@@ -58,8 +55,8 @@ export function Screen({
     footer,
     hasHeader = true,
     hasOfflineBanner = false,
-    refreshControl,
     contentContainerStyle,
+    ...scrollViewProps
 }: ScreenProps): ReactNode {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
@@ -71,7 +68,7 @@ export function Screen({
             <KeyboardAwareScrollView
                 bottomOffset={footerHeight + spacing.xxl}
                 keyboardShouldPersistTaps="handled"
-                refreshControl={refreshControl}
+                {...scrollViewProps}
                 contentContainerStyle={[
                     styles.content,
                     {
