@@ -1,0 +1,129 @@
+import type { Message } from '@daymedal/domain';
+import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+
+import { queryKeys } from '@/api/queryKeys';
+import type { MessagePage } from '@/api/types';
+
+/** Pages, and the messages within each, are ordered newest first. */
+export type MessageHistory = InfiniteData<MessagePage, string | undefined>;
+
+/** Keeps a late `message:new` from restoring a deleted message. */
+const deletedIdsByClient = new WeakMap<QueryClient, Set<string>>();
+
+/**
+ * `update` must be idempotent: a fetch in flight may have been answered before
+ * the change, so `update` is applied again to that fetch's result.
+ */
+function updateHistory(
+    queryClient: QueryClient,
+    boardId: string,
+    update: (pages: MessagePage[]) => MessagePage[]
+): void {
+    const queryKey = queryKeys.messages(boardId);
+    function applyUpdate(): void {
+        queryClient.setQueryData<MessageHistory>(
+            queryKey,
+            (history) => history && { ...history, pages: update(history.pages) }
+        );
+    }
+
+    applyUpdate();
+    const query = queryClient.getQueryCache().find({ queryKey });
+    if (query && query.state.fetchStatus !== 'idle') {
+        // A failed or canceled fetch writes nothing.
+        query.promise?.then(applyUpdate, () => {});
+    }
+}
+
+function mapMessages(
+    pages: MessagePage[],
+    update: (messages: Message[]) => Message[]
+): MessagePage[] {
+    return pages.map((page) => ({ ...page, messages: update(page.messages) }));
+}
+
+/** Ignores a cached message, and one that belongs to a page not yet loaded. */
+function insertMessage(pages: MessagePage[], message: Message): MessagePage[] {
+    if (
+        pages.some((page) => page.messages.some(({ id }) => id === message.id))
+    ) {
+        return pages;
+    }
+    const targetPage = pages.find(
+        ({ messages, nextCursor }) =>
+            nextCursor === null ||
+            messages.some(({ sequence }) => sequence < message.sequence)
+    );
+    return pages.map((page) =>
+        page === targetPage
+            ? {
+                  ...page,
+                  messages: [message, ...page.messages].sort(
+                      (first, second) => second.sequence - first.sequence
+                  ),
+              }
+            : page
+    );
+}
+
+function mergeEdit(cached: Message, edited: Message): Message {
+    // A hidden message has no `editedAt` to compare.
+    if (cached.isHidden || edited.isHidden) {
+        return edited.puzzleDay < cached.puzzleDay ? cached : edited;
+    }
+    // Reactions have their own events, which may be newer than the edit.
+    return (edited.editedAt ?? '') < (cached.editedAt ?? '')
+        ? cached
+        : { ...edited, reactions: cached.reactions };
+}
+
+/** Does nothing if the message is not loaded. `update` must be idempotent. */
+export function updateCachedMessage(
+    queryClient: QueryClient,
+    boardId: string,
+    messageId: string,
+    update: (message: Message) => Message
+): void {
+    updateHistory(queryClient, boardId, (pages) =>
+        mapMessages(pages, (messages) =>
+            messages.map((message) =>
+                message.id === messageId ? update(message) : message
+            )
+        )
+    );
+}
+
+export function addCachedMessage(
+    queryClient: QueryClient,
+    message: Message
+): void {
+    updateHistory(queryClient, message.boardId, (pages) =>
+        deletedIdsByClient.get(queryClient)?.has(message.id)
+            ? pages
+            : insertMessage(pages, message)
+    );
+}
+
+export function applyCachedEdit(
+    queryClient: QueryClient,
+    edited: Message
+): void {
+    // The edit can arrive before the message itself.
+    addCachedMessage(queryClient, edited);
+    updateCachedMessage(queryClient, edited.boardId, edited.id, (cached) =>
+        mergeEdit(cached, edited)
+    );
+}
+
+export function removeCachedMessage(
+    queryClient: QueryClient,
+    { id, boardId }: Pick<Message, 'id' | 'boardId'>
+): void {
+    const deletedIds = deletedIdsByClient.get(queryClient) ?? new Set();
+    deletedIdsByClient.set(queryClient, deletedIds.add(id));
+    updateHistory(queryClient, boardId, (pages) =>
+        mapMessages(pages, (messages) =>
+            messages.filter((message) => message.id !== id)
+        )
+    );
+}
