@@ -4,8 +4,19 @@ const webUrlSchema = z.url({ protocol: /^https?$/ });
 
 const fingerprintListSchema = z
     .string()
-    .transform((list) => list.split(',').map((item) => item.trim().toUpperCase()))
-    .pipe(z.array(z.string().regex(/^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/, 'Expected 32 hexadecimal pairs separated by colons')));
+    .transform((list) =>
+        list.split(',').map((item) => item.trim().toUpperCase())
+    )
+    .pipe(
+        z.array(
+            z
+                .string()
+                .regex(
+                    /^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/,
+                    'Expected 32 hexadecimal pairs separated by colons'
+                )
+        )
+    );
 
 const environmentSchema = z.object({
     DATABASE_URL: z.url(),
@@ -17,7 +28,10 @@ const environmentSchema = z.object({
     PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
     TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
     PUSH_RELAY_URL: webUrlSchema.optional(),
-    APPLE_APP_ID: z.string().regex(/^[A-Z0-9]{10}\.[\w.-]+$/, 'Expected TEAMID.bundle.identifier').optional(),
+    APPLE_APP_ID: z
+        .string()
+        .regex(/^[A-Z0-9]{10}\.[\w.-]+$/, 'Expected TEAMID.bundle.identifier')
+        .optional(),
     ANDROID_PACKAGE_NAME: z.string().optional(),
     ANDROID_CERTIFICATE_FINGERPRINTS: fingerprintListSchema.default([]),
     APP_STORE_URL: webUrlSchema.optional(),
@@ -53,12 +67,16 @@ export interface Config {
 
 export function readConfig(environment: NodeJS.ProcessEnv): Config {
     // An environment file leaves an unused variable empty.
-    const assigned = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+    const assigned = Object.fromEntries(
+        Object.entries(environment).filter(([, value]) => value)
+    );
     const result = environmentSchema.safeParse(assigned);
     if (!result.success) {
         const problems = result.error.issues.map((issue) => {
             const name = String(issue.path[0]);
-            return name in assigned ? `${name} is invalid (${issue.message})` : `${name} is missing`;
+            return name in assigned
+                ? `${name} is invalid (${issue.message})`
+                : `${name} is missing`;
         });
         throw new Error(`Check the environment: ${problems.join('; ')}.`);
     }
@@ -75,7 +93,8 @@ export function readConfig(environment: NodeJS.ProcessEnv): Config {
             trustedProxyCount: variables.TRUSTED_PROXY_COUNT,
             appleAppId: variables.APPLE_APP_ID,
             androidPackageName: variables.ANDROID_PACKAGE_NAME,
-            androidCertificateFingerprints: variables.ANDROID_CERTIFICATE_FINGERPRINTS,
+            androidCertificateFingerprints:
+                variables.ANDROID_CERTIFICATE_FINGERPRINTS,
             appStoreUrl: variables.APP_STORE_URL,
             playStoreUrl: variables.PLAY_STORE_URL,
             operatorEmail: variables.OPERATOR_EMAIL ?? variables.MAIL_FROM,

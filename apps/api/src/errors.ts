@@ -21,11 +21,20 @@ const ERROR_CATALOGUE = {
         'We couldn’t send the email. Try again in a moment.',
     ],
     passkeyInvalid: [400, 'We couldn’t verify that passkey. Try again.'],
-    passkeyUnknown: [400, 'That passkey no longer belongs to an account. Sign in with your email.'],
+    passkeyUnknown: [
+        400,
+        'That passkey no longer belongs to an account. Sign in with your email.',
+    ],
     passkeyNotFound: [404, 'That passkey has already been removed.'],
     passkeyAlreadyRegistered: [409, 'That passkey has already been added.'],
-    tooManyPasskeyAttempts: [429, 'Too many passkey tries. Wait 10 minutes and try again.'],
-    photoInvalid: [422, 'We couldn’t read that photo. Use a JPEG, PNG or WebP of up to 64 megapixels.'],
+    tooManyPasskeyAttempts: [
+        429,
+        'Too many passkey tries. Wait 10 minutes and try again.',
+    ],
+    photoInvalid: [
+        422,
+        'We couldn’t read that photo. Use a JPEG, PNG or WebP of up to 64 megapixels.',
+    ],
     photoTooLarge: [413, 'That photo is too large (5 MB at most).'],
     photoNotFound: [404, 'This photo isn’t available.'],
 

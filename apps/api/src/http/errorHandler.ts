@@ -1,10 +1,13 @@
 import type { ErrorRequestHandler } from 'express';
+import pg from 'pg';
 import type { Logger } from 'pino';
 
 import { ApiError } from '@/errors';
 
+const FOREIGN_KEY_VIOLATION = '23503';
+
 /** Returns the status that Express and its body parsers put on their errors. */
-function getHttpStatus(error: unknown): number {
+export function getHttpStatus(error: unknown): number {
     return error instanceof Error && 'status' in error
         ? Number(error.status)
         : 500;
@@ -14,6 +17,14 @@ function getHttpStatus(error: unknown): number {
 export function convertToApiError(error: unknown, logger: Logger): ApiError {
     if (error instanceof ApiError) {
         return error;
+    }
+    // A write can lose a race against a sign-out or an account's deletion.
+    if (
+        error instanceof pg.DatabaseError &&
+        error.code === FOREIGN_KEY_VIOLATION
+    ) {
+        logger.warn({ constraint: error.constraint }, 'Referenced row deleted');
+        return new ApiError('referenceDeleted');
     }
     const status = getHttpStatus(error);
     if (status === 413) {

@@ -2,6 +2,7 @@ import {
     OpenApiGeneratorV3,
     OpenAPIRegistry,
     type RouteConfig,
+    type ZodContentObject,
 } from '@asteasolutions/zod-to-openapi';
 import { z } from 'zod';
 
@@ -12,21 +13,30 @@ const errorSchema = z
     .object({ code: z.enum(ERROR_CODES), message: z.string() })
     .meta({ id: 'ErrorBody' });
 
-function describeJson(schema: z.ZodType): {
-    'application/json': { schema: z.ZodType };
-} {
+function describeJson(schema: z.ZodType): ZodContentObject {
     return { 'application/json': { schema } };
 }
 
+/** Returns undefined for a request or response that has no body. */
+function describeContent(
+    jsonSchema?: z.ZodType,
+    binaryTypes?: string[]
+): ZodContentObject | undefined {
+    if (binaryTypes) {
+        return Object.fromEntries(
+            binaryTypes.map((type) => [
+                type,
+                { schema: { type: 'string', format: 'binary' } },
+            ])
+        );
+    }
+    return jsonSchema && describeJson(jsonSchema);
+}
+
 function describeRoute(route: Route): RouteConfig {
-    const success: RouteConfig['responses'] = route.response
-        ? {
-              [route.status ?? 200]: {
-                  description: 'Success',
-                  content: describeJson(route.response),
-              },
-          }
-        : { 204: { description: 'Success' } };
+    const requestContent = describeContent(route.body, route.binaryBodyTypes);
+    const content = describeContent(route.response, route.binaryResponseTypes);
+    const successStatus = content ? (route.status ?? 200) : 204;
     return {
         operationId: route.operationId,
         summary: route.summary,
@@ -36,13 +46,10 @@ function describeRoute(route: Route): RouteConfig {
         request: {
             params: route.params,
             query: route.query,
-            body: route.body && {
-                required: true,
-                content: describeJson(route.body),
-            },
+            body: requestContent && { required: true, content: requestContent },
         },
         responses: {
-            ...success,
+            [successStatus]: { description: 'Success', content },
             '4XX': {
                 description: 'Refusal',
                 content: describeJson(errorSchema),

@@ -34,6 +34,9 @@ export interface Route extends RouteContract<
     unknown
 > {
     requiresSession: boolean;
+    /** The media types of a request that carries bytes instead of JSON. */
+    binaryBodyTypes?: string[];
+    binaryResponseTypes?: string[];
     respond(
         context: ServiceContext,
         request: Request,

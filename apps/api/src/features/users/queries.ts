@@ -84,3 +84,52 @@ export async function updateUserTimeZone(
         timeZone,
     ]);
 }
+
+export async function findUserId(
+    database: Queryable,
+    emailOrId: string
+): Promise<string | undefined> {
+    const [user] = await database.query<{ id: string }>(
+        'SELECT id FROM users WHERE $1 IN (email, id::text)',
+        [emailOrId]
+    );
+    return user?.id;
+}
+
+/** Lists each of the user's boards with all of its members. */
+export function listUserBoards(
+    database: Queryable,
+    userId: string
+): Promise<{ boardId: string; memberIds: string[] }[]> {
+    return database.query(
+        `SELECT board_id AS "boardId", array_agg(members.user_id) AS "memberIds"
+        FROM memberships JOIN memberships AS members USING (board_id)
+        WHERE memberships.user_id = $1
+        GROUP BY board_id`,
+        [userId]
+    );
+}
+
+export async function lockUserBoards(
+    transaction: Queryable,
+    userId: string
+): Promise<void> {
+    await transaction.query(
+        `SELECT FROM boards
+        WHERE id IN (SELECT board_id FROM memberships WHERE user_id = $1)
+        ORDER BY id FOR NO KEY UPDATE`,
+        [userId]
+    );
+}
+
+/** Every row that references the user cascades. Returns the user's address. */
+export async function deleteUser(
+    transaction: Queryable,
+    userId: string
+): Promise<string> {
+    const rows = await transaction.query<{ email: string }>(
+        'DELETE FROM users WHERE id = $1 RETURNING email',
+        [userId]
+    );
+    return getOnlyRow(rows).email;
+}

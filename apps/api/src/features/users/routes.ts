@@ -1,3 +1,4 @@
+import { deleteAccount } from '@/features/users/deletionService';
 import { userChangesSchema, userSchema } from '@/features/users/schemas';
 import { changeUser, getUser } from '@/features/users/service';
 import { defineRoute } from '@/http/route';
@@ -20,5 +21,12 @@ export const userRoutes = [
         response: userSchema,
         handle: (context, caller, { body }) =>
             changeUser(context, caller, body),
+    }),
+    defineRoute({
+        operationId: 'deleteMe',
+        summary: 'Deletes the account and everything that it posted',
+        method: 'delete',
+        path: '/me',
+        handle: (context, caller) => deleteAccount(context, caller.userId),
     }),
 ];

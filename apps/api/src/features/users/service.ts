@@ -1,7 +1,13 @@
 import type { Caller, ServiceContext } from '@/context';
 import type { Queryable } from '@/database/database';
 import { ApiError } from '@/errors';
-import { findUser, lockUserRow, updateUser } from '@/features/users/queries';
+import { deletePhoto } from '@/features/photos/queries';
+import {
+    findUser,
+    listUserBoards,
+    lockUserRow,
+    updateUser,
+} from '@/features/users/queries';
 import type { User, UserChanges } from '@/features/users/schemas';
 
 /**
@@ -19,7 +25,7 @@ export async function lockUser(
 
 export async function getUser(
     context: ServiceContext,
-    caller: Caller
+    caller: Pick<Caller, 'userId'>
 ): Promise<User> {
     const user = await findUser(context.database, caller.userId);
     if (!user) {
@@ -28,11 +34,34 @@ export async function getUser(
     return user;
 }
 
+export async function publishProfileChanged(
+    context: ServiceContext,
+    userId: string
+): Promise<void> {
+    const boards = await listUserBoards(context.database, userId);
+    for (const { boardId, memberIds } of boards) {
+        context.realtime.publishToUsers(memberIds, 'board:changed', {
+            boardId,
+            change: 'settings',
+        });
+    }
+}
+
+/** Choosing an icon removes the photo. */
 export async function changeUser(
     context: ServiceContext,
     caller: Caller,
     changes: UserChanges
 ): Promise<User> {
-    await updateUser(context.database, caller.userId, changes);
+    const { userId } = caller;
+    await context.database.runTransaction(async (transaction) => {
+        await updateUser(transaction, userId, changes);
+        if (changes.iconId !== undefined) {
+            await deletePhoto(transaction, userId);
+        }
+    });
+    if ((changes.name ?? changes.iconId ?? changes.iconColor) !== undefined) {
+        await publishProfileChanged(context, userId);
+    }
     return getUser(context, caller);
 }
