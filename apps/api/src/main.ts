@@ -1,24 +1,24 @@
 import { readConfig } from '@/config';
-import { systemClock } from '@/context';
 import { createLogger } from '@/logger';
-import { createSmtpMailer } from '@/mail/mailer';
-import { DEFAULT_RATE_LIMITS } from '@/rateLimits';
-import { createPostgresAdapter } from '@/realtime/postgresAdapter';
-import { createServer } from '@/server';
+import { createProductionServer, exitWithError } from '@/production';
 
-const config = readConfig(process.env);
-const logger = createLogger();
-const server = await createServer({
-    databaseUrl: config.databaseUrl,
-    settings: config.settings,
-    rateLimits: DEFAULT_RATE_LIMITS,
-    clock: systemClock,
-    logger,
-    mailer: createSmtpMailer(config.smtpUrl, config.mailFrom),
-    socketAdapter: createPostgresAdapter(config.databaseUrl, logger),
-});
-logger.info({ port: await server.listen(config.port) }, 'Listening');
+async function startServer(): Promise<void> {
+    const config = readConfig(process.env);
+    const logger = createLogger();
+    const server = await createProductionServer(config, logger);
+    const port = await server.listen(config.port);
 
-for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => void server.close());
+    // A terminal's Ctrl-C arrives twice: directly, and forwarded by npm.
+    const stopSignal = new Promise<NodeJS.Signals>((resolve) => {
+        process.on('SIGINT', resolve).on('SIGTERM', resolve);
+    });
+    if (!config.pushRelayUrl) {
+        logger.warn('Pushes are off because PUSH_RELAY_URL is not set');
+    }
+    logger.info({ port }, 'Listening');
+
+    logger.info({ signal: await stopSignal }, 'Draining');
+    await server.close();
 }
+
+await startServer().catch(exitWithError);

@@ -42,6 +42,7 @@ export interface Server {
     context: ServiceContext;
     /** Resolves to the bound port, which the system picks for `port` 0. */
     listen(port: number, host?: string): Promise<number>;
+    /** Resolves when the requests and jobs in progress have finished. */
     close(): Promise<void>;
 }
 
@@ -83,6 +84,10 @@ export async function createServer(options: ServerOptions): Promise<Server> {
             return (httpServer.address() as AddressInfo).port;
         },
         async close() {
+            // A kept-alive connection that stays busy would never close.
+            httpServer.prependListener('request', (_request, response) =>
+                response.setHeader('Connection', 'close')
+            );
             await io.close();
             await worker.stop();
             await database.pool.end();

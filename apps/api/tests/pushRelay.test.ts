@@ -35,7 +35,7 @@ afterEach(() => relay.close());
 
 async function registerToken(
     user: TestUser,
-    { token = randomUUID() as string, platform = 'ios' } = {}
+    { token = String(randomUUID()), platform = 'ios' } = {}
 ) {
     await user.api.put('/me/push-token').send({ token, platform }).expect(204);
     return token;

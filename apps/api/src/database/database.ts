@@ -13,7 +13,8 @@ export interface Database extends Queryable {
     ): Promise<Result>;
 }
 
-const CONNECTION_TIMEOUT_MS = 10_000;
+export const CONNECTION_TIMEOUT_MS = 10_000;
+const DEFAULT_CONNECTION_COUNT = 10;
 
 const typeParsers = new pg.TypeOverrides();
 typeParsers.setTypeParser(pg.types.builtins.INT8, Number);
@@ -47,9 +48,14 @@ function createQueryable(client: pg.Pool | pg.PoolClient): Queryable {
     };
 }
 
-export function createDatabase(databaseUrl: string, logger: Logger): Database {
+export function createDatabase(
+    databaseUrl: string,
+    logger: Logger,
+    maxConnectionCount = DEFAULT_CONNECTION_COUNT
+): Database {
     const pool = new pg.Pool({
         connectionString: databaseUrl,
+        max: maxConnectionCount,
         connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
         // Every statement is a few index probes: compiling or replanning one
         // costs more than running it.

@@ -1,6 +1,8 @@
 import { runner } from 'node-pg-migrate';
 import type { Logger } from 'pino';
 
+import { connectClient } from '@/database/connect';
+
 /** Relative to the package root, where npm runs every script. */
 const MIGRATIONS_DIRECTORY = 'migrations';
 
@@ -8,8 +10,9 @@ export async function applyMigrations(
     databaseUrl: string,
     logger: Logger
 ): Promise<void> {
+    const client = await connectClient(databaseUrl);
     await runner({
-        databaseUrl,
+        dbClient: client,
         dir: MIGRATIONS_DIRECTORY,
         direction: 'up',
         migrationsTable: 'migrations',
@@ -17,5 +20,5 @@ export async function applyMigrations(
         // Processes that start together migrate one after the other.
         advisoryLockMode: 'wait',
         log: (message) => logger.debug(message),
-    });
+    }).finally(() => client.end());
 }

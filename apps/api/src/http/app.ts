@@ -3,7 +3,10 @@ import helmet from 'helmet';
 
 import type { ServiceContext } from '@/context';
 import { ApiError } from '@/errors';
+import { createAssociationRouter } from '@/features/appLinks/routes';
+import { createInvitePageRouter } from '@/features/invitePage/routes';
 import { createErrorHandler } from '@/http/errorHandler';
+import { createRequestLogger } from '@/http/requestLogger';
 import { routes } from '@/http/routes';
 
 const MAX_JSON_BODY_SIZE = '100kb';
@@ -16,9 +19,19 @@ export function createApp(
     app.set('trust proxy', context.settings.trustedProxyCount);
     app.set('etag', false);
     app.use(
-        helmet(),
-        express.json({ limit: MAX_JSON_BODY_SIZE }),
-        ...middleware
+        createRequestLogger(context.logger),
+        helmet({
+            contentSecurityPolicy: {
+                directives: {
+                    fontSrc: ["'self'"],
+                    styleSrc: ["'self'", "'unsafe-inline'"],
+                    // Assets are same-origin, and PUBLIC_URL may be http.
+                    upgradeInsecureRequests: null,
+                },
+            },
+        }),
+        ...middleware,
+        express.json({ limit: MAX_JSON_BODY_SIZE })
     );
 
     for (const route of routes) {
@@ -29,6 +42,10 @@ export function createApp(
         });
     }
 
+    app.use(
+        createInvitePageRouter(context),
+        createAssociationRouter(context.settings)
+    );
     app.use(() => {
         throw new ApiError('routeNotFound');
     });

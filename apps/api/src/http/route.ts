@@ -49,9 +49,12 @@ function readInput<Params, Query, Body>(
     request: Request
 ): RouteInput<Params, Query, Body> {
     return {
-        params: parseInput(contract.params ?? z.any(), request.params),
-        query: parseInput(contract.query ?? z.any(), request.query),
-        body: parseInput(contract.body ?? z.any(), request.body),
+        params: parseInput(
+            contract.params ?? z.custom<Params>(),
+            request.params
+        ),
+        query: parseInput(contract.query ?? z.custom<Query>(), request.query),
+        body: parseInput(contract.body ?? z.custom<Body>(), request.body),
         ipAddress: request.ip ?? '',
     };
 }
