@@ -30,7 +30,10 @@ export async function openPhone(
     { appUrl, serverUrl }: { appUrl: string; serverUrl: string },
     { account, link, timeZone = account?.timeZone ?? 'UTC' }: PhoneOptions
 ) {
-    const storage: Record<string, string> = { 'dev.serverUrl': serverUrl };
+    const storage: Record<string, string> = {
+        'dev.serverUrl': serverUrl,
+        'dev.hidePanel': 'true',
+    };
     if (account) {
         storage['dev.token'] = account.token;
         storage.user = JSON.stringify({

@@ -11,7 +11,7 @@ export function startOnPhone(): void {
     const { App, services } = createApp(createPhoneAdapters(getDevServerUrl()));
     registerRootComponent(App);
 
-    void listTestLogins(services).then((logins) =>
+    void listTestLogins(services.adapters.serverUrl).then((logins) =>
         registerDevMenuItems(
             logins.map(({ name, email }) => ({
                 name: `Sign in as ${name} (demo)`,

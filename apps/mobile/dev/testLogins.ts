@@ -1,20 +1,34 @@
+import axios from 'axios';
+
 import type { Services } from '@/api/services';
 import type { Session } from '@/api/types';
+
+const RETRY_DELAY_MS = 2000;
 
 export interface TestLogin {
     name: string;
     email: string;
 }
 
-export async function listTestLogins({ api }: Services): Promise<TestLogin[]> {
-    return (await api.get<{ logins: TestLogin[] }>('/dev/logins')).data.logins;
+/** Waits for the dev server, which starts at the same time as the app. */
+export async function listTestLogins(serverUrl: string): Promise<TestLogin[]> {
+    try {
+        return (
+            await axios.get<{ logins: TestLogin[] }>(`${serverUrl}/dev/logins`)
+        ).data.logins;
+    } catch {
+        await new Promise((resolve) => setTimeout(resolve, RETRY_DELAY_MS));
+        return listTestLogins(serverUrl);
+    }
 }
 
 export async function signInAs(
     { api, session }: Services,
     email: string
 ): Promise<void> {
-    const { data } = await api.post<Session>('/dev/sessions', { email });
+    // Ended first, so that the previous user's screens unmount meanwhile.
     await session.end();
-    await session.start(data);
+    await session.start(
+        (await api.post<Session>('/dev/sessions', { email })).data
+    );
 }

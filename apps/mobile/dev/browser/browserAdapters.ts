@@ -1,3 +1,4 @@
+import { subscribeToWindowEvent } from '@/dev/browser/windowEvents';
 import { getDevServerUrl } from '@/dev/serverUrl';
 import type { Adapters } from '@/platform/adapters';
 import type { LinksAdapter } from '@/platform/links';
@@ -8,17 +9,6 @@ import type { TokenStore } from '@/platform/tokenStore';
 const TOKEN_KEY = 'dev.token';
 /** Lets a browser test point the page at its own server. */
 const SERVER_URL_KEY = 'dev.serverUrl';
-
-/** Calls `listener` with the `detail` of each such event on `window`. */
-export function subscribeToWindowEvent<Detail>(
-    name: string,
-    listener: (detail: Detail) => void
-): () => void {
-    const handleEvent = (event: Event): void =>
-        listener((event as CustomEvent<Detail>).detail);
-    window.addEventListener(name, handleEvent);
-    return () => window.removeEventListener(name, handleEvent);
-}
 
 const tokenStore: TokenStore = {
     read: async () => localStorage.getItem(TOKEN_KEY),
