@@ -30,10 +30,26 @@ export const usePendingPostsStore = createPersistedStore<{
     posts: PendingPost[];
 }>('pendingPosts', { posts: [] });
 
-export function addPendingPosts(newPosts: PendingPost[]): void {
-    usePendingPostsStore.setState(({ posts }) => ({
-        posts: [...posts, ...newPosts],
-    }));
+/**
+ * Resolves once `newPosts` are on disk, and rejects without queuing them if the
+ * write fails. A post replaces the one that has its id.
+ */
+export async function addPendingPosts(newPosts: PendingPost[]): Promise<void> {
+    const previousPosts = usePendingPostsStore.getState().posts;
+    const addedPosts = newPosts.filter(({ id }) =>
+        previousPosts.every((post) => post.id !== id)
+    );
+    const keptPosts = previousPosts.map(
+        (post) => newPosts.find(({ id }) => id === post.id) ?? post
+    );
+    try {
+        await usePendingPostsStore.setState({
+            posts: [...keptPosts, ...addedPosts],
+        });
+    } catch (error) {
+        addedPosts.forEach(({ id }) => removePendingPost(id));
+        throw error;
+    }
 }
 
 export function setPendingPostState(
@@ -52,4 +68,13 @@ export function removePendingPost(id: string): void {
     usePendingPostsStore.setState(({ posts }) => ({
         posts: posts.filter((post) => post.id !== id),
     }));
+}
+
+export function retryPendingPost(id: string): void {
+    setPendingPostState(id, 'queued');
+}
+
+export function usePendingScores(): PendingScore[] {
+    const posts = usePendingPostsStore((state) => state.posts);
+    return posts.filter((post) => post.kind === 'score');
 }

@@ -1,5 +1,7 @@
+import { useOpenedGameStore } from '@/stores/openedGameStore';
 import { usePendingPostsStore } from '@/stores/pendingPostsStore';
 import { useUserStore } from '@/stores/sessionStore';
+import { useSharedScoresStore } from '@/stores/sharedScoresStore';
 
 interface RegisteredStore {
     persist: { rehydrate(): Promise<void> | void };
@@ -8,10 +10,14 @@ interface RegisteredStore {
 }
 
 /** Emptied on sign-out, and when another account signs in. */
-const ACCOUNT_STORES: RegisteredStore[] = [useUserStore, usePendingPostsStore];
+const ACCOUNT_STORES: RegisteredStore[] = [
+    useOpenedGameStore,
+    useUserStore,
+    usePendingPostsStore,
+];
 
 /** Kept across accounts, or filled before there is one. */
-const DEVICE_STORES: RegisteredStore[] = [];
+const DEVICE_STORES: RegisteredStore[] = [useSharedScoresStore];
 
 export const PERSISTED_STORES = [...ACCOUNT_STORES, ...DEVICE_STORES];
 
