@@ -281,3 +281,13 @@ footer {
         transition: none;
     }
 }
+
+@media (max-width: 359px) {
+    .board .podium {
+        display: none;
+    }
+    .cell {
+        border-radius: 8px;
+        line-height: 42px;
+    }
+}
