@@ -27,7 +27,7 @@ export async function listMessageViewers(
     );
     const hiddenViewerIds = await listHiddenViewerIds(
         database,
-        message.id,
+        message,
         gameId,
         Object.fromEntries(
             members.map(({ userId, timeZone }) => [

@@ -1,4 +1,4 @@
-import type { GameId } from '@daymedal/domain';
+import type { GameId, Message } from '@daymedal/domain';
 
 import type { Queryable } from '@/database/database';
 import { buildHiddenCondition } from '@/features/messages/visibility';
@@ -15,39 +15,39 @@ export function listRecipients(
     boardId: string,
     authorId: string
 ): Promise<Recipient[]> {
+    // A join with users would be planned as a scan of that whole table.
     return database.query(
-        `SELECT users.id AS "userId", users.time_zone AS "timeZone",
-            blocked.user_ids AS "blockedUserIds"
-        FROM memberships JOIN users ON users.id = memberships.user_id,
-        LATERAL (
-            SELECT coalesce(array_agg(blocked_user_id), '{}') AS user_ids
-            FROM blocks WHERE blocks.user_id = users.id
-        ) AS blocked
-        WHERE memberships.board_id = $1 AND $2 <> ALL(blocked.user_ids)`,
+        `SELECT user_id AS "userId",
+            (SELECT time_zone FROM users WHERE id = user_id) AS "timeZone",
+            array_remove(array_agg(blocked_user_id), NULL) AS "blockedUserIds"
+        FROM memberships LEFT JOIN blocks USING (user_id)
+        WHERE board_id = $1
+        GROUP BY user_id
+        HAVING bool_and(blocked_user_id IS DISTINCT FROM $2)`,
         [boardId, authorId]
     );
 }
 
 const LIST_HIDDEN_VIEWERS_SQL = `
     SELECT viewer.user_id AS "userId"
-    FROM messages JOIN memberships AS viewer USING (board_id)
-    WHERE messages.id = $1 AND ${buildHiddenCondition({
+    FROM messages, memberships AS viewer
+    WHERE messages.id = $1 AND viewer.board_id = $2 AND ${buildHiddenCondition({
         message: 'messages',
         viewer: 'viewer',
-        gameId: '$2',
-        viewerDay: '($3::jsonb ->> viewer.user_id::text)::integer',
+        gameId: '$3',
+        viewerDay: '($4::jsonb ->> viewer.user_id::text)::integer',
     })}`;
 
 /** Returns the ids of the members from whom the message is hidden. */
 export async function listHiddenViewerIds(
     database: Queryable,
-    messageId: string,
+    message: Pick<Message, 'id' | 'boardId'>,
     gameId: GameId,
     puzzleDayByUserId: Record<string, number>
 ): Promise<Set<string>> {
     const rows = await database.query<{ userId: string }>(
         LIST_HIDDEN_VIEWERS_SQL,
-        [messageId, gameId, puzzleDayByUserId]
+        [message.id, message.boardId, gameId, puzzleDayByUserId]
     );
     return new Set(rows.map((row) => row.userId));
 }

@@ -4,11 +4,13 @@ import {
     requireMembership,
 } from '@/features/memberships/service';
 import { redactMessage } from '@/features/messages/audience';
-import { insertPeek, listMessages } from '@/features/messages/queries';
+import {
+    insertPeek,
+    listMessages,
+    MESSAGE_PAGE_SIZE,
+} from '@/features/messages/queries';
 import type { MessagePage } from '@/features/messages/schemas';
 import { getCurrentPuzzle } from '@/timeZones';
-
-const PAGE_SIZE = 30;
 
 export async function getMessagePage(
     context: ServiceContext,
@@ -24,11 +26,9 @@ export async function getMessagePage(
         viewerDay: getCurrentPuzzle(gameId, caller.timeZone, clock.getNow())
             .puzzleDay,
         beforeSequence: cursor ? Number(cursor) : activitySequence + 1,
-        // The extra row shows whether another page follows.
-        limit: PAGE_SIZE + 1,
     });
     const messages = rows
-        .slice(0, PAGE_SIZE)
+        .slice(0, MESSAGE_PAGE_SIZE)
         .map(({ blockedUserIds, ...message }) =>
             redactMessage(message, {
                 isHidden: message.isHidden,
@@ -38,7 +38,9 @@ export async function getMessagePage(
     return {
         messages,
         nextCursor:
-            rows.length > PAGE_SIZE ? String(messages.at(-1)?.sequence) : null,
+            rows.length > MESSAGE_PAGE_SIZE
+                ? String(messages.at(-1)?.sequence)
+                : null,
         activitySequence,
     };
 }

@@ -37,11 +37,12 @@ export async function findMessage(
     return message;
 }
 
+export const MESSAGE_PAGE_SIZE = 30;
+
 export interface MessageRange {
     viewer: Membership;
     viewerDay: number;
     beforeSequence: number;
-    limit: number;
 }
 
 const LIST_MESSAGES_SQL = `
@@ -60,15 +61,18 @@ const LIST_MESSAGES_SQL = `
         SELECT * FROM messages
         WHERE board_id = $1 AND sequence < $5
             AND user_id <> ALL(blocked.user_ids)
-        ORDER BY sequence DESC LIMIT $6
+        ORDER BY sequence DESC LIMIT ${MESSAGE_PAGE_SIZE + 1}
     ) AS messages
     WHERE viewer.board_id = $1 AND viewer.user_id = $2
     ORDER BY messages.sequence DESC`;
 
-/** Lists unredacted messages, newest first, without those of blocked users. */
+/**
+ * Lists unredacted messages, newest first, without those of blocked users. A
+ * row past MESSAGE_PAGE_SIZE shows that another page follows.
+ */
 export function listMessages(
     database: Queryable,
-    { viewer, viewerDay, beforeSequence, limit }: MessageRange
+    { viewer, viewerDay, beforeSequence }: MessageRange
 ): Promise<(Message & { blockedUserIds: string[] })[]> {
     return database.query(LIST_MESSAGES_SQL, [
         viewer.boardId,
@@ -76,7 +80,6 @@ export function listMessages(
         viewer.gameId,
         viewerDay,
         beforeSequence,
-        limit,
     ]);
 }
 

@@ -182,7 +182,7 @@ export async function editMessage(
 
 export async function removeMessage(
     context: ServiceContext,
-    { userId }: Caller,
+    { userId }: Pick<Caller, 'userId'>,
     messageId: string
 ): Promise<void> {
     const { boardId } = await context.database.runTransaction(

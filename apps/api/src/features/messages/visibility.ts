@@ -12,6 +12,9 @@ interface HiddenConditionOperands {
 /**
  * Builds the SQL condition "this message is hidden from this viewer". History,
  * both message events, Home's latest line, reactions and pushes all use it.
+ *
+ * The lookups are scalar subqueries, each one probe of a unique index, because
+ * the planner may run an EXISTS by hashing its whole table.
  */
 export function buildHiddenCondition({
     message,
@@ -20,12 +23,12 @@ export function buildHiddenCondition({
     viewerDay,
 }: HiddenConditionOperands): string {
     function buildPlayedCondition(alias: string, puzzleDay: string): string {
-        return `EXISTS (
-            SELECT FROM scores AS played
+        return `((
+            SELECT true FROM scores AS played
             WHERE played.user_id = ${alias}.user_id
                 AND played.game_id = ${gameId}
                 AND played.puzzle_day = ${puzzleDay}
-        )`;
+        ) IS NOT NULL)`;
     }
 
     function buildAuthorAheadCondition(puzzleDay: string): string {
@@ -41,11 +44,11 @@ export function buildHiddenCondition({
             OR (${message}.puzzle_day > ${viewerDay}
                 AND ${buildAuthorAheadCondition(viewerDay)})
         )
-        AND NOT EXISTS (
-            SELECT FROM peeks
+        AND (
+            SELECT true FROM peeks
             WHERE peeks.board_id = ${viewer}.board_id
                 AND peeks.user_id = ${viewer}.user_id
                 AND peeks.puzzle_day = ${message}.puzzle_day
-        )
+        ) IS NULL
     )`;
 }
