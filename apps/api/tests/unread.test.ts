@@ -176,6 +176,27 @@ describe('read marks', () => {
         expect(await isUnread(alex, board.id)).toBe(false);
     });
 
+    it('leave Home nothing to scan on a board that is never opened', async () => {
+        const { alex, maya, board } = await setUpFamily(server);
+        const scores = [
+            await postWordle(maya, 4, 2030),
+            await postWordle(maya, 2),
+        ];
+
+        await markScoresRead(
+            alex,
+            scores.map((score) => score.id)
+        );
+
+        const rows = await server.context.database.query(
+            `SELECT activity_sequence - scores_read_sequence AS "scanCount"
+            FROM memberships JOIN boards ON boards.id = board_id
+            WHERE board_id = $1 AND user_id = $2`,
+            [board.id, alex.id]
+        );
+        expect(rows).toEqual([{ scanCount: 0 }]);
+    });
+
     it('accept unknown and repeated ids', async () => {
         const { alex, maya, board } = await setUpFamily(server);
         const score = await postWordle(maya, 2);

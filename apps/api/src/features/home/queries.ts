@@ -99,7 +99,10 @@ export function listBoardSummaries(
     return database.query(BOARD_SUMMARIES_SQL, [userId, gameIds, puzzleDays]);
 }
 
-/** Omits a game that neither the user nor a co-member has played. */
+/**
+ * Omits a game that neither the user nor a co-member has played. The user's
+ * score is a scalar subquery because a join scans the user's whole history.
+ */
 export function listGameStatuses(
     database: Queryable,
     userId: string,
@@ -109,8 +112,11 @@ export function listGameStatuses(
         `WITH played AS (
             SELECT game_id FROM unnest($2::text[], $3::integer[])
                 AS today (game_id, puzzle_day)
-            JOIN scores USING (game_id, puzzle_day)
-            WHERE scores.user_id = $1
+            WHERE (
+                SELECT true FROM scores
+                WHERE user_id = $1 AND game_id = today.game_id
+                    AND puzzle_day = today.puzzle_day
+            )
         )
         SELECT game_id AS "gameId", true AS "hasPlayed",
             0 AS "friendsPlayedCount"
