@@ -1,12 +1,16 @@
 import { useRealtimeConnection } from '@/api/realtime/useRealtimeConnection';
+import { useInviteLinks } from '@/navigation/useInviteLinks';
+import { usePendingInviteJoin } from '@/navigation/usePendingInviteJoin';
 
 /** Hooks that run in every session state, once the stores are hydrated. */
 export function AppListeners(): null {
+    useInviteLinks();
     return null;
 }
 
 /** Hooks that run from the moment Home exists until sign-out. */
 export function SignedInListeners(): null {
     useRealtimeConnection();
+    usePendingInviteJoin();
     return null;
 }

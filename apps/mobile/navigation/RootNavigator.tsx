@@ -3,11 +3,15 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactNode, useState } from 'react';
 
 import { UserContext } from '@/hooks/useUser';
+import { getInviteOptions } from '@/navigation/inviteOptions';
 import { AppListeners, SignedInListeners } from '@/navigation/Listeners';
 import { createNavigationTheme } from '@/navigation/navigationTheme';
 import { navigationRef, type RouteParams } from '@/navigation/routes';
 import { getModalOptions, getStackOptions } from '@/navigation/screenOptions';
 import { HomeScreen } from '@/screens/HomeScreen';
+import { InviteScreen } from '@/screens/InviteScreen';
+import { JoinScreen } from '@/screens/JoinScreen';
+import { NewBoardScreen } from '@/screens/NewBoardScreen';
 import { SignInScreen } from '@/screens/SignInScreen';
 import { useSessionStatus, useUserStore } from '@/stores/sessionStore';
 import { useTheme } from '@/theme';
@@ -55,7 +59,20 @@ export function RootNavigator(): ReactNode {
                                 />
                             </Stack.Group>
                             <Stack.Group screenOptions={getModalOptions}>
-                                {null}
+                                <Stack.Screen
+                                    name="NewBoard"
+                                    component={NewBoardScreen}
+                                    options={{ title: 'New leaderboard' }}
+                                />
+                                <Stack.Screen
+                                    name="Invite"
+                                    component={InviteScreen}
+                                    options={getInviteOptions}
+                                />
+                                <Stack.Screen
+                                    name="Join"
+                                    component={JoinScreen}
+                                />
                             </Stack.Group>
                         </>
                     )}

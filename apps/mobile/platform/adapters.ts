@@ -16,4 +16,6 @@ export interface Adapters {
     network: NetworkAdapter;
     clipboard: ClipboardAdapter;
     links: LinksAdapter;
+    getInstallReferrer: () => Promise<string | null>;
+    openShareSheet: (message: string) => Promise<void>;
 }

@@ -4,8 +4,10 @@ import { io } from 'socket.io-client';
 
 import type { Adapters } from '@/platform/adapters';
 import { phoneClipboard } from '@/platform/clipboard';
+import { getInstallReferrer } from '@/platform/installReferrer';
 import { phoneLinks } from '@/platform/links';
 import { createPhoneNetwork } from '@/platform/network';
+import { openShareSheet } from '@/platform/shareSheet';
 import { secureTokenStore } from '@/platform/tokenStore';
 
 export function createPhoneAdapters(serverUrl: string): Adapters {
@@ -18,5 +20,7 @@ export function createPhoneAdapters(serverUrl: string): Adapters {
         network: createPhoneNetwork(serverUrl),
         clipboard: phoneClipboard,
         links: phoneLinks,
+        getInstallReferrer,
+        openShareSheet,
     };
 }

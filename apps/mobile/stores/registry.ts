@@ -1,4 +1,5 @@
 import { useOpenedGameStore } from '@/stores/openedGameStore';
+import { usePendingInviteStore } from '@/stores/pendingInviteStore';
 import { usePendingPostsStore } from '@/stores/pendingPostsStore';
 import { useUserStore } from '@/stores/sessionStore';
 import { useSharedScoresStore } from '@/stores/sharedScoresStore';
@@ -17,7 +18,10 @@ const ACCOUNT_STORES: RegisteredStore[] = [
 ];
 
 /** Kept across accounts, or filled before there is one. */
-const DEVICE_STORES: RegisteredStore[] = [useSharedScoresStore];
+const DEVICE_STORES: RegisteredStore[] = [
+    usePendingInviteStore,
+    useSharedScoresStore,
+];
 
 export const PERSISTED_STORES = [...ACCOUNT_STORES, ...DEVICE_STORES];
 

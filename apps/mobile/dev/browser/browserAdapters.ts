@@ -45,6 +45,11 @@ export function createBrowserAdapters(): Adapters {
         tokenStore,
         network,
         links,
+        // `?referrer=` stands for the Play Store link that installed the app.
+        getInstallReferrer: async () =>
+            new URLSearchParams(location.search).get('referrer') ?? '',
+        openShareSheet: async (message) =>
+            alert(`The share sheet would open with:\n${message}`),
         clipboard: {
             ...phoneAdapters.clipboard,
             readText: () => navigator.clipboard.readText().catch(() => ''),

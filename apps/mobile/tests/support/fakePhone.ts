@@ -48,6 +48,8 @@ export function createFakePhone(server: FakeServer) {
             SystemPasteButton:
                 null as Adapters['clipboard']['SystemPasteButton'],
         },
+        getInstallReferrer: jest.fn(async (): Promise<string | null> => ''),
+        openShareSheet: jest.fn(async (_message: string) => {}),
         links: {
             getInitialUrl: async () => state.initialUrl,
             subscribe: createSubscriber<string>('url'),
