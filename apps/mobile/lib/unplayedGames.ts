@@ -29,7 +29,7 @@ function isScoreForPuzzle(score: QueuedScore, status: GameStatus): boolean {
 }
 
 /** Returns the games that the user has a board for. */
-export function getBoardGames(home: Home): GameStatus[] {
+function getBoardGames(home: Home): GameStatus[] {
     return home.games.filter(({ gameId }) =>
         home.boards.some((board) => board.gameId === gameId)
     );

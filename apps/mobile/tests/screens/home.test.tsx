@@ -1,0 +1,298 @@
+import {
+    act,
+    fireEvent,
+    screen,
+    userEvent,
+} from '@testing-library/react-native';
+
+import * as gameTileModule from '@/components/games/GameTile';
+import { addPendingPosts } from '@/stores/pendingPostsStore';
+import {
+    createRefusal,
+    NETWORK_ERROR,
+    NO_ANSWER,
+} from '@/tests/support/fakeServer';
+import {
+    BOARD_ID,
+    createBoardSummary,
+    createHome,
+} from '@/tests/support/fixtures';
+import {
+    advanceTime,
+    getCurrentRoute,
+    pressButton,
+    renderApp,
+} from '@/tests/support/renderApp';
+
+const FAMILY = createBoardSummary();
+const BOOK_CLUB = createBoardSummary({
+    id: 'board-books',
+    name: 'Book club',
+    gameId: 'connections',
+});
+const HALF_A_DAY_MS = 12 * 3_600_000;
+
+function getRowNames() {
+    return screen
+        .getAllByText(/^(Family|Book club)$/)
+        .map((name) => name.props.children);
+}
+
+async function selectMenuAction(title: string) {
+    await userEvent.longPress(
+        await screen.findByRole('button', { name: /^Family/ })
+    );
+    await pressButton(title);
+    await advanceTime(500);
+}
+
+describe('states', () => {
+    it('prompts to create or join without a board', async () => {
+        await renderApp({ answers: { getHome: createHome([]) } });
+
+        expect(
+            await screen.findByText('Create or join a leaderboard.')
+        ).toBeOnTheScreen();
+    });
+
+    it('shows a skeleton while loading', async () => {
+        await renderApp({ answers: { getHome: NO_ANSWER } });
+
+        expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+    });
+
+    it('loads on Retry after an error', async () => {
+        const { server } = await renderApp({
+            answers: { getHome: NETWORK_ERROR },
+        });
+        await screen.findByText('That didn’t load');
+        server.answers.getHome = createHome();
+
+        await pressButton('Retry');
+
+        expect(await screen.findByText('Family')).toBeOnTheScreen();
+    });
+
+    it('shows the saved boards under the banner after an offline start', async () => {
+        const { phone, restartApp } = await renderApp();
+        await phone.setOnline(false);
+
+        await restartApp();
+
+        expect(
+            screen.getByText('Offline – showing saved data.')
+        ).toBeOnTheScreen();
+        expect(screen.getByText('Family')).toBeOnTheScreen();
+    });
+});
+
+describe('not played today', () => {
+    it('has one card for two boards of a game', async () => {
+        await renderApp({
+            answers: {
+                getHome: createHome([
+                    FAMILY,
+                    { ...BOOK_CLUB, gameId: 'wordle' },
+                ]),
+            },
+        });
+
+        expect(
+            await screen.findAllByRole('button', { name: /^Play / })
+        ).toHaveLength(1);
+    });
+
+    it('opens the game’s page', async () => {
+        const { phone } = await renderApp();
+
+        await pressButton(/^Play Wordle/);
+
+        expect(phone.adapters.links.openUrl).toHaveBeenCalledWith(
+            'https://www.nytimes.com/games/wordle/index.html'
+        );
+    });
+
+    it('disappears when everything is played', async () => {
+        await renderApp({
+            answers: { getHome: createHome([FAMILY], ['wordle']) },
+        });
+        await screen.findByText('Family');
+
+        expect(screen.queryByText('Not played today')).toBeNull();
+    });
+
+    it.each([
+        ['today', 'Wordle 2,031 3/6', 0],
+        ['yesterday', 'Wordle 2,030 3/6', 1],
+    ])(
+        'with a queued score for %s (%s) has %i cards',
+        async (_day, rawText, cardCount) => {
+            const { phone } = await renderApp();
+            await phone.setOnline(false);
+
+            await act(async () => {
+                await addPendingPosts([
+                    {
+                        kind: 'score',
+                        id: 'queued',
+                        gameId: 'wordle',
+                        rawText,
+                        state: 'queued',
+                        createdAt: new Date().toISOString(),
+                    },
+                ]);
+            });
+
+            expect(
+                screen.queryAllByRole('button', { name: /^Play / })
+            ).toHaveLength(cardCount);
+        }
+    );
+
+    it('returns at rollover while offline', async () => {
+        const { phone } = await renderApp({
+            answers: { getHome: createHome([FAMILY], ['wordle']) },
+        });
+        await phone.setOnline(false);
+        jest.setSystemTime(Date.now() + HALF_A_DAY_MS);
+
+        await advanceTime(60_000);
+
+        expect(screen.getByText('Not played today')).toBeOnTheScreen();
+    });
+
+    it('refetches at the moment of rollover', async () => {
+        const home = createHome();
+        home.games[0]!.nextRolloverAt = '2027-01-10T12:00:10Z';
+        const { server } = await renderApp({ answers: { getHome: home } });
+
+        await advanceTime(10_000);
+
+        expect(server.getRequests('getHome')).toHaveLength(2);
+    });
+
+    it('refetches when the time zone changes', async () => {
+        const { server, phone } = await renderApp();
+        phone.state.timeZone = 'Pacific/Auckland';
+
+        await advanceTime(60_000);
+
+        expect(server.getRequests('getHome')).toHaveLength(2);
+    });
+});
+
+describe('rows', () => {
+    async function renderTwoBoards() {
+        const { server } = await renderApp({
+            answers: { getHome: createHome([FAMILY, BOOK_CLUB]) },
+        });
+        await screen.findByText('Book club');
+        return async function receiveBoards(boards: (typeof FAMILY)[]) {
+            server.answers.getHome = createHome(boards);
+            await server.emit('board:changed', {
+                boardId: BOOK_CLUB.id,
+                change: 'activity',
+            });
+            await advanceTime(100);
+        };
+    }
+
+    it('opens the leaderboard', async () => {
+        await renderApp();
+
+        await pressButton(/^Family/);
+
+        expect(getCurrentRoute()).toMatchObject({
+            name: 'Leaderboard',
+            params: { boardId: BOARD_ID },
+        });
+    });
+
+    it('moves a board up on new activity', async () => {
+        const receiveBoards = await renderTwoBoards();
+
+        await receiveBoards([BOOK_CLUB, FAMILY]);
+
+        expect(getRowNames()).toEqual(['Book club', 'Family']);
+    });
+
+    it('keeps the order until the finger lifts', async () => {
+        const receiveBoards = await renderTwoBoards();
+        fireEvent(screen.getByText('Leaderboards'), 'touchStart');
+
+        await receiveBoards([BOOK_CLUB, FAMILY]);
+        const namesWhileTouching = getRowNames();
+        fireEvent(screen.getByText('Leaderboards'), 'touchEnd');
+
+        expect([namesWhileTouching, getRowNames()]).toEqual([
+            ['Family', 'Book club'],
+            ['Book club', 'Family'],
+        ]);
+    });
+
+    it('re-renders only the row that changed', async () => {
+        const tileSpy = jest.spyOn(gameTileModule, 'GameTile');
+        const receiveBoards = await renderTwoBoards();
+        tileSpy.mockClear();
+
+        await receiveBoards([{ ...BOOK_CLUB, gameId: 'krillion' }, FAMILY]);
+
+        expect(tileSpy.mock.calls.map(([props]) => props.gameId)).toEqual([
+            'krillion',
+        ]);
+    });
+
+    it('refetches on a pull', async () => {
+        const { server } = await renderApp();
+
+        await act(async () =>
+            screen.UNSAFE_getByProps({ refreshing: false }).props.onRefresh()
+        );
+
+        expect(server.getRequests('getHome')).toHaveLength(2);
+    });
+});
+
+describe('long press', () => {
+    it('marks a board unread at once', async () => {
+        await renderApp({ answers: { updateMembership: NO_ANSWER } });
+
+        await selectMenuAction('Mark unread');
+
+        expect(
+            screen.getByRole('button', { name: /^Family, Wordle, unread/ })
+        ).toBeOnTheScreen();
+    });
+
+    it('rolls a failed mute back with a message', async () => {
+        await renderApp({
+            answers: {
+                updateMembership: createRefusal(
+                    500,
+                    'internalError',
+                    'Try again.'
+                ),
+            },
+        });
+
+        await selectMenuAction('Mute');
+
+        expect(
+            await screen.findByText('Couldn’t mute the leaderboard.')
+        ).toBeOnTheScreen();
+        expect(screen.queryByRole('button', { name: /muted/ })).toBeNull();
+    });
+
+    it('leaves after a confirmation', async () => {
+        const { server } = await renderApp();
+        await selectMenuAction('Leave');
+
+        await pressButton('Leave');
+        await advanceTime(500);
+
+        expect(server.getRequests('removeMember')[0]?.params).toEqual({
+            id: BOARD_ID,
+            userId: 'alex',
+        });
+    });
+});
