@@ -54,13 +54,17 @@ const SELECT_MEMBERS = `SELECT ${MEMBER_COLUMNS}
     WHERE memberships.board_id = $1
     ORDER BY memberships.join_order`;
 
+/**
+ * The limit is a parameter so that the plan stops early. With a constant one,
+ * the planner expects fewer rows than that and sorts every unread message.
+ */
 const SELECT_UNREAD_MESSAGES = `SELECT FROM messages
     WHERE messages.board_id = $1
         AND messages.sequence > viewer.messages_read_sequence
         AND messages.user_id <> $2
         AND ${buildNotBlockedCondition('messages.user_id')}
     ORDER BY messages.sequence
-    LIMIT ${MAX_UNREAD_MESSAGE_COUNT}`;
+    LIMIT $3`;
 
 const SELECT_BOARD_OVERVIEW = `SELECT boards.id, boards.game_id AS "gameId",
         boards.name, boards.creator_id AS "creatorId", boards.code,
@@ -83,7 +87,7 @@ export async function findBoardOverview(
 ): Promise<BoardOverview | undefined> {
     const [overview] = await database.query<BoardOverview>(
         SELECT_BOARD_OVERVIEW,
-        [boardId, viewerId]
+        [boardId, viewerId, MAX_UNREAD_MESSAGE_COUNT]
     );
     return overview;
 }

@@ -74,7 +74,10 @@ export function listMemberScores(
     );
 }
 
-/** Compares the member with the viewer on the days that both played. */
+/**
+ * Compares the member with the viewer on the days that both played. The planner
+ * expects one row per member, and would run a self-join in quadratic time.
+ */
 export async function getHeadToHead(
     database: Queryable,
     { boardId, userId }: BoardMember,
@@ -82,13 +85,20 @@ export async function getHeadToHead(
 ): Promise<MemberStats['headToHead']> {
     return getOnlyRow(
         await database.query<MemberStats['headToHead']>(
-            `SELECT
-                count(*) FILTER (WHERE member.sort_key < viewer.sort_key) AS "memberWinCount",
-                count(*) FILTER (WHERE member.sort_key > viewer.sort_key) AS "viewerWinCount",
-                count(*) FILTER (WHERE member.sort_key = viewer.sort_key) AS "tieCount"
-            FROM board_scores AS member
-            JOIN board_scores AS viewer USING (board_id, puzzle_day)
-            WHERE board_id = $1 AND member.user_id = $2 AND viewer.user_id = $3`,
+            `SELECT count(*) FILTER (WHERE member_key < viewer_key) AS "memberWinCount",
+                count(*) FILTER (WHERE member_key > viewer_key) AS "viewerWinCount",
+                count(*) FILTER (WHERE member_key = viewer_key) AS "tieCount"
+            FROM (
+                SELECT min(member_key) AS member_key, min(viewer_key) AS viewer_key
+                FROM (
+                    SELECT puzzle_day, sort_key, NULL
+                    FROM board_scores WHERE board_id = $1 AND user_id = $2
+                    UNION ALL
+                    SELECT puzzle_day, NULL, sort_key
+                    FROM board_scores WHERE board_id = $1 AND user_id = $3
+                ) AS results (puzzle_day, member_key, viewer_key)
+                GROUP BY puzzle_day
+            ) AS days`,
             [boardId, userId, viewerId]
         )
     );
