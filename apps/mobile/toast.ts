@@ -23,3 +23,9 @@ export function showErrorToast(message: string, options?: ToastOptions): void {
     playHaptic('error');
     toast.error(message, options);
 }
+
+export function showStorageErrorToast(): void {
+    showErrorToast('Couldn’t save that on this phone.', {
+        description: 'Free some storage and try again.',
+    });
+}

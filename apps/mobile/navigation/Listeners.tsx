@@ -1,6 +1,8 @@
 import { useRealtimeConnection } from '@/api/realtime/useRealtimeConnection';
 import { useInviteLinks } from '@/navigation/useInviteLinks';
+import { usePasteOffer } from '@/navigation/usePasteOffer';
 import { usePendingInviteJoin } from '@/navigation/usePendingInviteJoin';
+import { usePostQueue } from '@/navigation/usePostQueue';
 
 /** Hooks that run in every session state, once the stores are hydrated. */
 export function AppListeners(): null {
@@ -11,6 +13,8 @@ export function AppListeners(): null {
 /** Hooks that run from the moment Home exists until sign-out. */
 export function SignedInListeners(): null {
     useRealtimeConnection();
+    usePostQueue();
+    usePasteOffer();
     usePendingInviteJoin();
     return null;
 }

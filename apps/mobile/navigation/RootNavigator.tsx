@@ -8,10 +8,12 @@ import { AppListeners, SignedInListeners } from '@/navigation/Listeners';
 import { createNavigationTheme } from '@/navigation/navigationTheme';
 import { navigationRef, type RouteParams } from '@/navigation/routes';
 import { getModalOptions, getStackOptions } from '@/navigation/screenOptions';
+import { ShareListener } from '@/navigation/ShareListener';
 import { HomeScreen } from '@/screens/HomeScreen';
 import { InviteScreen } from '@/screens/InviteScreen';
 import { JoinScreen } from '@/screens/JoinScreen';
 import { NewBoardScreen } from '@/screens/NewBoardScreen';
+import { PasteScreen } from '@/screens/PasteScreen';
 import { SignInScreen } from '@/screens/SignInScreen';
 import { useSessionStatus, useUserStore } from '@/stores/sessionStore';
 import { useTheme } from '@/theme';
@@ -60,6 +62,11 @@ export function RootNavigator(): ReactNode {
                             </Stack.Group>
                             <Stack.Group screenOptions={getModalOptions}>
                                 <Stack.Screen
+                                    name="Paste"
+                                    component={PasteScreen}
+                                    options={{ title: 'Paste a score' }}
+                                />
+                                <Stack.Screen
                                     name="NewBoard"
                                     component={NewBoardScreen}
                                     options={{ title: 'New leaderboard' }}
@@ -78,6 +85,7 @@ export function RootNavigator(): ReactNode {
                     )}
                 </Stack.Navigator>
                 <AppListeners />
+                <ShareListener />
                 {status === 'ready' && rootRouteName === 'Home' && (
                     <SignedInListeners />
                 )}

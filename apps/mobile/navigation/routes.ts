@@ -12,7 +12,7 @@ export type RouteParams = {
     NewBoard: { gameId: GameId } | undefined;
     Invite: { boardId: string };
     Join: { code: string } | undefined;
-    Paste: { text: string };
+    Paste: { text: string; isShared?: boolean } | { playedGameId: GameId };
     Leaderboard: { boardId: string; puzzleDay?: number };
     BoardSettings: { boardId: string };
     WinTables: { boardId: string; puzzleDay?: number };

@@ -1,9 +1,11 @@
 import type { AxiosAdapter } from 'axios';
+import type { ComponentType } from 'react';
 import type { io } from 'socket.io-client';
 
 import type { ClipboardAdapter } from '@/platform/clipboard';
 import type { LinksAdapter } from '@/platform/links';
 import type { NetworkAdapter } from '@/platform/network';
+import type { ShareReceiverProps } from '@/platform/shareReceiver';
 import type { TokenStore } from '@/platform/tokenStore';
 
 /** Everything outside JavaScript that the app uses. Entry points supply it. */
@@ -16,6 +18,7 @@ export interface Adapters {
     network: NetworkAdapter;
     clipboard: ClipboardAdapter;
     links: LinksAdapter;
+    ShareReceiver: ComponentType<ShareReceiverProps>;
     getInstallReferrer: () => Promise<string | null>;
     openShareSheet: (message: string) => Promise<void>;
 }

@@ -7,6 +7,7 @@ import { phoneClipboard } from '@/platform/clipboard';
 import { getInstallReferrer } from '@/platform/installReferrer';
 import { phoneLinks } from '@/platform/links';
 import { createPhoneNetwork } from '@/platform/network';
+import { PhoneShareReceiver } from '@/platform/shareReceiver';
 import { openShareSheet } from '@/platform/shareSheet';
 import { secureTokenStore } from '@/platform/tokenStore';
 
@@ -20,6 +21,7 @@ export function createPhoneAdapters(serverUrl: string): Adapters {
         network: createPhoneNetwork(serverUrl),
         clipboard: phoneClipboard,
         links: phoneLinks,
+        ShareReceiver: PhoneShareReceiver,
         getInstallReferrer,
         openShareSheet,
     };

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useServices } from '@/api/services';
 import { Button, type ButtonProps } from '@/components/ui/Button';
+import { useHasClipboardText } from '@/hooks/useHasClipboardText';
 import { palette, sizes } from '@/theme';
 
 interface PasteButtonProps extends Pick<
@@ -20,8 +21,10 @@ export function PasteButton({
     ...buttonProps
 }: PasteButtonProps): ReactNode {
     const { clipboard } = useServices().adapters;
+    const hasText = useHasClipboardText();
 
-    if (clipboard.SystemPasteButton) {
+    // iOS disables its control while there is no text, and explains nothing.
+    if (clipboard.SystemPasteButton && hasText) {
         return (
             <clipboard.SystemPasteButton
                 acceptedContentTypes={['plain-text', 'url']}

@@ -1,3 +1,4 @@
+import { BrowserShareReceiver } from '@/dev/browser/BrowserShareReceiver';
 import { subscribeToWindowEvent } from '@/dev/browser/windowEvents';
 import { getDevServerUrl } from '@/dev/serverUrl';
 import type { Adapters } from '@/platform/adapters';
@@ -45,6 +46,7 @@ export function createBrowserAdapters(): Adapters {
         tokenStore,
         network,
         links,
+        ShareReceiver: BrowserShareReceiver,
         // `?referrer=` stands for the Play Store link that installed the app.
         getInstallReferrer: async () =>
             new URLSearchParams(location.search).get('referrer') ?? '',

@@ -3,6 +3,7 @@ import { EventEmitter } from 'node:events';
 
 import type { Adapters } from '@/platform/adapters';
 import type { FakeServer } from '@/tests/support/fakeServer';
+import { createFakeShareSheet } from '@/tests/support/fakeShareSheet';
 
 /** The phone outside the app; it outlives a restart of the app. */
 export function createFakePhone(server: FakeServer) {
@@ -25,7 +26,10 @@ export function createFakePhone(server: FakeServer) {
         return act(async () => void events.emit(name, payload));
     }
 
+    const { ShareReceiver, ...shareSheet } = createFakeShareSheet();
+
     const adapters = {
+        ShareReceiver,
         serverUrl: 'https://daymedal.example',
         sendHttpRequest: server.sendHttpRequest,
         createSocket: (() => server.socket) as never,
@@ -61,6 +65,7 @@ export function createFakePhone(server: FakeServer) {
     return {
         adapters,
         state,
+        ...shareSheet,
         openLink: (url: string) => emit('url', url),
         setOnline(isOnline: boolean) {
             server.state.isReachable = isOnline;

@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+
+import { createPendingScore } from '@/api/queue/createPendingScore';
+import { useServices } from '@/api/services';
+import { classifyText, type TextContent } from '@/lib/classifyText';
+import { openAboveHome } from '@/navigation/routes';
+import { cancelPasteOffer } from '@/navigation/usePasteOffer';
+import { setPendingInvite } from '@/stores/pendingInviteStore';
+import { usePendingPostsStore } from '@/stores/pendingPostsStore';
+import { type SessionStatus, useSessionStatus } from '@/stores/sessionStore';
+import {
+    addSharedScores,
+    useSharedScoresStore,
+} from '@/stores/sharedScoresStore';
+import { showErrorToast, showStorageErrorToast, showToast } from '@/toast';
+
+async function receiveScores(
+    { scores, refusals }: Extract<TextContent, { kind: 'scores' }>,
+    sharedAt: Date,
+    status: SessionStatus
+): Promise<void> {
+    const unsentPosts = [
+        ...useSharedScoresStore.getState().scores,
+        // While signed out, the queue can belong to another account.
+        ...(status === 'ready' ? usePendingPostsStore.getState().posts : []),
+    ];
+    await addSharedScores(
+        scores.map((score) => createPendingScore(score, sharedAt, unsentPosts))
+    );
+    if (status === 'inSetup') {
+        showToast('Score saved', {
+            description: 'It posts as soon as you’re set up.',
+        });
+    }
+    if (refusals.length > 0) {
+        showErrorToast('Part of that share was left out', {
+            description: refusals.map(({ message }) => message).join('\n'),
+        });
+    }
+}
+
+async function receiveShare(
+    text: string,
+    status: SessionStatus
+): Promise<void> {
+    const sharedAt = new Date();
+    const content = classifyText(text, sharedAt);
+    cancelPasteOffer();
+
+    if (content.kind === 'scores') {
+        await receiveScores(content, sharedAt, status);
+    } else if (status === 'ready') {
+        openAboveHome(
+            content.kind === 'invite'
+                ? { name: 'Join', params: { code: content.code } }
+                : { name: 'Paste', params: { text, isShared: true } }
+        );
+    } else if (content.kind === 'invite') {
+        setPendingInvite(content.code);
+        if (status === 'inSetup') {
+            showToast('Invite saved', {
+                description: 'You’ll join as soon as you’re set up.',
+            });
+        }
+    } else {
+        showErrorToast('Couldn’t read a score from that share.', {
+            description: content.refusals[0]?.message,
+        });
+    }
+}
+
+/** Takes what the share sheet sends, in every session state. */
+export function ShareListener(): ReactNode {
+    const { ShareReceiver } = useServices().adapters;
+    const status = useSessionStatus();
+    return (
+        <ShareReceiver
+            onShare={(text) =>
+                receiveShare(text, status).catch(showStorageErrorToast)
+            }
+        />
+    );
+}

@@ -1,0 +1,52 @@
+import { useEffect, useEffectEvent } from 'react';
+
+import { queryKeys } from '@/api/queryKeys';
+import { watchScore } from '@/api/queue/scoreWatchers';
+import { useQueueWorker } from '@/api/queue/useQueueWorker';
+import { useServices } from '@/api/services';
+import type { ScoreOutcome } from '@/lib/scoreStatus';
+import { showScoreToast } from '@/navigation/scoreToasts';
+import { addPendingPosts, type PendingScore } from '@/stores/pendingPostsStore';
+import {
+    removeSharedScores,
+    useSharedScoresStore,
+} from '@/stores/sharedScoresStore';
+import { showStorageErrorToast } from '@/toast';
+
+/** Runs the queue, feeds it the shared scores, and reports results in toasts. */
+export function usePostQueue(): void {
+    const { queryClient } = useServices();
+    const sharedScores = useSharedScoresStore((state) => state.scores);
+
+    function showOutcome(post: PendingScore, outcome: ScoreOutcome): void {
+        showScoreToast(
+            post,
+            outcome,
+            queryClient.getQueryData(queryKeys.home())
+        );
+    }
+
+    useQueueWorker(showOutcome);
+
+    const queueSharedScores = useEffectEvent(async (scores: PendingScore[]) => {
+        const saved = addPendingPosts(scores);
+        // A share is answered even when it has to wait, but only once.
+        for (const score of scores) {
+            const stopWatching = watchScore(score.id, (outcome) => {
+                stopWatching();
+                void Promise.allSettled([saved]).then(() =>
+                    showOutcome(score, outcome)
+                );
+            });
+        }
+        // In this order, a kill in between repeats the same ids and loses nothing.
+        await saved;
+        removeSharedScores(scores.map((score) => score.id));
+    });
+
+    useEffect(() => {
+        if (sharedScores.length > 0) {
+            queueSharedScores(sharedScores).catch(showStorageErrorToast);
+        }
+    }, [sharedScores]);
+}

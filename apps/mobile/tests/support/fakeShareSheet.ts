@@ -1,0 +1,29 @@
+import { act } from '@testing-library/react-native';
+import { useEffect } from 'react';
+
+import type { ShareReceiverProps } from '@/platform/shareReceiver';
+
+export function createFakeShareSheet() {
+    let launchText: string | null = null;
+    let receiveShare: ShareReceiverProps['onShare'] | undefined;
+
+    function ShareReceiver({ onShare }: ShareReceiverProps) {
+        useEffect(() => {
+            receiveShare = onShare;
+            const text = launchText;
+            launchText = null;
+            if (text !== null) {
+                void Promise.resolve(text).then(onShare);
+            }
+        }, [onShare]);
+        return null;
+    }
+
+    return {
+        ShareReceiver,
+        /** Shares `text` to the running app. */
+        shareText: (text: string) => act(() => receiveShare!(text)),
+        /** Makes `text` the share that launches the app. */
+        setLaunchShare: (text: string) => void (launchText = text),
+    };
+}
