@@ -81,6 +81,8 @@ module.exports = {
         [
             'expo-share-intent',
             {
+                // Also names the Xcode target, so it cannot be the app's name.
+                iosShareExtensionName: 'Post to Daymedal',
                 iosActivationRules: {
                     NSExtensionActivationSupportsText: true,
                     NSExtensionActivationSupportsWebURLWithMaxCount: 1,

@@ -14,6 +14,7 @@ import { EmptyHome } from '@/components/home/EmptyHome';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { UnplayedGames } from '@/components/home/UnplayedGames';
 import { PasteButton } from '@/components/paste/PasteButton';
+import { PendingScores } from '@/components/paste/PendingScores';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonRows } from '@/components/ui/Skeleton';
@@ -75,6 +76,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
                 onJoin={openJoin}
                 onCreate={openNewBoard}
             />
+            <PendingScores />
             {!home && (
                 <QueryFallback
                     query={homeQuery}
