@@ -260,7 +260,9 @@ describe('long press', () => {
         await selectMenuAction('Mark unread');
 
         expect(
-            screen.getByRole('button', { name: /^Family, Wordle, unread/ })
+            await screen.findByRole('button', {
+                name: /^Family, Wordle, unread/,
+            })
         ).toBeOnTheScreen();
     });
 
