@@ -21,6 +21,7 @@ import {
     advanceTime,
     getCurrentRoute,
     pressButton,
+    pressSheetButton,
     renderApp,
 } from '@/tests/support/renderApp';
 
@@ -42,8 +43,7 @@ async function selectMenuAction(title: string) {
     await userEvent.longPress(
         await screen.findByRole('button', { name: /^Family/ })
     );
-    await pressButton(title);
-    await advanceTime(500);
+    await pressSheetButton(title);
 }
 
 describe('states', () => {
@@ -289,8 +289,7 @@ describe('long press', () => {
         const { server } = await renderApp();
         await selectMenuAction('Leave');
 
-        await pressButton('Leave');
-        await advanceTime(500);
+        await pressSheetButton('Leave');
 
         expect(server.getRequests('removeMember')[0]?.params).toEqual({
             id: BOARD_ID,

@@ -42,6 +42,14 @@ export async function pressButton(name: string | RegExp) {
     await userEvent.press(await screen.findByRole('button', { name }));
 }
 
+/** Presses a button whose action runs once its sheet has closed. */
+export async function pressSheetButton(name: string | RegExp) {
+    await pressButton(name);
+    await advanceTime(500);
+    // React runs the action when the first act() ends; this settles it.
+    await advanceTime(500);
+}
+
 /** Renders the whole app on a fake phone, against a fake server. */
 export async function renderApp({
     user = createUser(),
