@@ -7,6 +7,8 @@ import {
     persistQueryClient,
 } from '@tanstack/react-query-persist-client';
 
+import { useTokenStore } from '@/stores/sessionStore';
+
 type PersistedQuery = PersistedClient['clientState']['queries'][number];
 
 /**
@@ -14,7 +16,7 @@ type PersistedQuery = PersistedClient['clientState']['queries'][number];
  * takes at most 3 bytes.
  */
 export const MAX_CACHE_LENGTH = 650_000;
-const MAX_PAGE_COUNT = 4;
+export const MAX_PAGE_COUNT = 4;
 /** Raise this when the shape of a cached response changes. */
 const CACHE_VERSION = '1';
 
@@ -89,6 +91,7 @@ export function persistCache(
         buster: CACHE_VERSION,
         dehydrateOptions: {
             shouldDehydrateQuery: (query) =>
+                useTokenStore.getState().token !== null &&
                 query.state.data !== undefined &&
                 query.queryKey[0] !== 'invite',
         },

@@ -42,7 +42,7 @@ export function createApiClient(
     client.interceptors.request.use((request) => {
         const { token } = useTokenStore.getState();
         if (token) {
-            request.headers.Authorization = getAuthorizationHeader(token);
+            request.headers.Authorization ??= getAuthorizationHeader(token);
         }
         request.headers['X-Time-Zone'] = adapters.getTimeZone();
         return request;

@@ -13,6 +13,10 @@ import {
     createSessionManager,
     type SessionManager,
 } from '@/api/sessionManager';
+import {
+    createSessionRevoker,
+    type SessionRevoker,
+} from '@/api/sessionRevoker';
 import type { Client } from '@/api/types';
 import type { Adapters } from '@/platform/adapters';
 
@@ -21,6 +25,7 @@ export interface Services {
     api: Client;
     realtime: RealtimeClient;
     session: SessionManager;
+    sessionRevoker: SessionRevoker;
     queryClient: QueryClient;
     persister: Persister;
 }
@@ -29,11 +34,13 @@ export function createServices(adapters: Adapters): Services {
     const queryClient = createQueryClient();
     const persister = createCachePersister();
     const session = createSessionManager(adapters, queryClient, persister);
+    const api = createApiClient(adapters, session.expire);
     return {
         adapters,
-        api: createApiClient(adapters, session.expire),
+        api,
         realtime: createRealtimeClient(adapters, session.expire),
         session,
+        sessionRevoker: createSessionRevoker(adapters.signedOutTokenStore, api),
         queryClient,
         persister,
     };

@@ -16,17 +16,35 @@ export interface SessionManager {
     expire: () => void;
     /** Removes everything of the account from this phone. */
     end: () => Promise<void>;
+    /** Calls `end` once `request`, which deletes the session, has succeeded. */
+    endAfter: (request: () => Promise<unknown>) => Promise<void>;
 }
 
 export function createSessionManager(
-    { tokenStore }: Adapters,
+    { tokenStore, photos }: Adapters,
     queryClient: QueryClient,
     persister: Persister
 ): SessionManager {
-    async function clearTokenAndCache(): Promise<void> {
+    let isEnding = false;
+
+    async function clearTokenAndCaches(): Promise<void> {
         useTokenStore.setState({ token: null });
+        // The callbacks of a write still in flight would put this account's
+        // data back, even after another account has signed in.
+        for (const mutation of queryClient.getMutationCache().getAll()) {
+            mutation.setOptions({ gcTime: 0 });
+        }
         queryClient.clear();
-        await Promise.all([tokenStore.clear(), persister.removeClient()]);
+        await Promise.all([
+            tokenStore.clear(),
+            persister.removeClient(),
+            photos.clearCaches(),
+        ]);
+    }
+
+    async function end(): Promise<void> {
+        resetAccountStores();
+        await clearTokenAndCaches();
     }
 
     return {
@@ -48,12 +66,21 @@ export function createSessionManager(
             useTokenStore.setState({ token });
         },
         expire() {
-            void clearTokenAndCache();
-            showToast('You’ve been signed out. Sign in to continue.');
+            // The server closes the socket before it answers a deletion.
+            if (!isEnding && useTokenStore.getState().token !== null) {
+                void clearTokenAndCaches();
+                showToast('You’ve been signed out. Sign in to continue.');
+            }
         },
-        async end() {
-            resetAccountStores();
-            await clearTokenAndCache();
+        end,
+        async endAfter(request) {
+            isEnding = true;
+            try {
+                await request();
+                await end();
+            } finally {
+                isEnding = false;
+            }
         },
     };
 }

@@ -13,13 +13,19 @@ export function startServices(
     services: Services,
     onRestored: () => void
 ): () => void {
-    const { adapters, queryClient, session } = services;
-    const stopNetwork = adapters.network.subscribe((isOnline) =>
-        onlineManager.setOnline(isOnline)
-    );
-    const appState = AppState.addEventListener('change', (state) =>
-        focusManager.setFocused(state !== 'background')
-    );
+    const { adapters, queryClient, session, sessionRevoker } = services;
+    const stopNetwork = adapters.network.subscribe((isOnline) => {
+        onlineManager.setOnline(isOnline);
+        if (isOnline) {
+            void sessionRevoker.revokeAll();
+        }
+    });
+    const appState = AppState.addEventListener('change', (state) => {
+        focusManager.setFocused(state !== 'background');
+        if (state === 'active') {
+            void sessionRevoker.revokeAll();
+        }
+    });
     const cache = persistCache(queryClient, services.persister);
 
     // Storage that cannot be read leaves its defaults in place.

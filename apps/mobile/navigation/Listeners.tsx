@@ -1,4 +1,7 @@
+import { useUserRefreshOnForeground } from '@/api/calls/userHooks';
+import { useReactionEvents } from '@/api/realtime/useReactionEvents';
 import { useRealtimeConnection } from '@/api/realtime/useRealtimeConnection';
+import { useBoardRemovals } from '@/navigation/useBoardRemovals';
 import { useInviteLinks } from '@/navigation/useInviteLinks';
 import { usePasteOffer } from '@/navigation/usePasteOffer';
 import { usePendingInviteJoin } from '@/navigation/usePendingInviteJoin';
@@ -13,6 +16,9 @@ export function AppListeners(): null {
 /** Hooks that run from the moment Home exists until sign-out. */
 export function SignedInListeners(): null {
     useRealtimeConnection();
+    useUserRefreshOnForeground();
+    useReactionEvents();
+    useBoardRemovals();
     usePostQueue();
     usePasteOffer();
     usePendingInviteJoin();

@@ -9,12 +9,18 @@ import { createNavigationTheme } from '@/navigation/navigationTheme';
 import { navigationRef, type RouteParams } from '@/navigation/routes';
 import { getModalOptions, getStackOptions } from '@/navigation/screenOptions';
 import { ShareListener } from '@/navigation/ShareListener';
+import { BoardSettingsScreen } from '@/screens/BoardSettingsScreen';
+import { ChatScreen } from '@/screens/ChatScreen';
 import { HomeScreen } from '@/screens/HomeScreen';
+import { IconPickerScreen } from '@/screens/IconPickerScreen';
 import { InviteScreen } from '@/screens/InviteScreen';
 import { JoinScreen } from '@/screens/JoinScreen';
+import { LeaderboardScreen } from '@/screens/LeaderboardScreen';
 import { NewBoardScreen } from '@/screens/NewBoardScreen';
 import { PasteScreen } from '@/screens/PasteScreen';
+import { SetupNameScreen } from '@/screens/SetupNameScreen';
 import { SignInScreen } from '@/screens/SignInScreen';
+import { VerifyCodeScreen } from '@/screens/VerifyCodeScreen';
 import { useSessionStatus, useUserStore } from '@/stores/sessionStore';
 import { useTheme } from '@/theme';
 
@@ -49,6 +55,25 @@ export function RootNavigator(): ReactNode {
                                     headerShown: false,
                                 }}
                             />
+                            <Stack.Screen
+                                name="VerifyCode"
+                                component={VerifyCodeScreen}
+                                options={{ title: '' }}
+                            />
+                        </Stack.Group>
+                    )}
+                    {status === 'inSetup' && (
+                        <Stack.Group>
+                            <Stack.Screen
+                                name="SetupName"
+                                component={SetupNameScreen}
+                                options={{ title: '' }}
+                            />
+                            <Stack.Screen
+                                name="SetupIcon"
+                                component={IconPickerScreen}
+                                options={{ title: 'Pick your icon' }}
+                            />
                         </Stack.Group>
                     )}
                     {status === 'ready' && (
@@ -58,6 +83,20 @@ export function RootNavigator(): ReactNode {
                                     name="Home"
                                     component={HomeScreen}
                                     options={{ headerShown: false }}
+                                />
+                                <Stack.Screen
+                                    name="Leaderboard"
+                                    component={LeaderboardScreen}
+                                />
+                                <Stack.Screen
+                                    name="BoardSettings"
+                                    component={BoardSettingsScreen}
+                                    options={{ title: 'Leaderboard settings' }}
+                                />
+                                <Stack.Screen
+                                    name="Chat"
+                                    component={ChatScreen}
+                                    getId={({ params }) => params.boardId}
                                 />
                             </Stack.Group>
                             <Stack.Group screenOptions={getModalOptions}>

@@ -5,6 +5,8 @@ import type { io } from 'socket.io-client';
 import type { ClipboardAdapter } from '@/platform/clipboard';
 import type { LinksAdapter } from '@/platform/links';
 import type { NetworkAdapter } from '@/platform/network';
+import type { PasskeysAdapter } from '@/platform/passkeys';
+import type { PhotosAdapter } from '@/platform/photos';
 import type { ShareReceiverProps } from '@/platform/shareReceiver';
 import type { TokenStore } from '@/platform/tokenStore';
 
@@ -15,6 +17,10 @@ export interface Adapters {
     createSocket: typeof io;
     getTimeZone(): string;
     tokenStore: TokenStore;
+    /** Holds the tokens of signed-out sessions until they are revoked. */
+    signedOutTokenStore: TokenStore;
+    passkeys: PasskeysAdapter;
+    photos: PhotosAdapter;
     network: NetworkAdapter;
     clipboard: ClipboardAdapter;
     links: LinksAdapter;

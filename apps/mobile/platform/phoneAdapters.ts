@@ -7,9 +7,11 @@ import { phoneClipboard } from '@/platform/clipboard';
 import { getInstallReferrer } from '@/platform/installReferrer';
 import { phoneLinks } from '@/platform/links';
 import { createPhoneNetwork } from '@/platform/network';
+import { phonePasskeys } from '@/platform/passkeys';
+import { phonePhotos } from '@/platform/photos';
 import { PhoneShareReceiver } from '@/platform/shareReceiver';
 import { openShareSheet } from '@/platform/shareSheet';
-import { secureTokenStore } from '@/platform/tokenStore';
+import { createSecureTokenStore } from '@/platform/tokenStore';
 
 export function createPhoneAdapters(serverUrl: string): Adapters {
     return {
@@ -17,7 +19,10 @@ export function createPhoneAdapters(serverUrl: string): Adapters {
         sendHttpRequest: getAdapter('xhr'),
         createSocket: io,
         getTimeZone: () => getCalendars()[0].timeZone ?? 'UTC',
-        tokenStore: secureTokenStore,
+        tokenStore: createSecureTokenStore('sessionToken'),
+        signedOutTokenStore: createSecureTokenStore('signedOutTokens'),
+        passkeys: phonePasskeys,
+        photos: phonePhotos,
         network: createPhoneNetwork(serverUrl),
         clipboard: phoneClipboard,
         links: phoneLinks,

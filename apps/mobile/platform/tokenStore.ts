@@ -6,14 +6,15 @@ export interface TokenStore {
     clear(): Promise<void>;
 }
 
-const TOKEN_KEY = 'sessionToken';
-
-export const secureTokenStore: TokenStore = {
-    read: () => SecureStore.getItemAsync(TOKEN_KEY),
-    write: (token) =>
-        SecureStore.setItemAsync(TOKEN_KEY, token, {
-            // iOS can start the app in the background while the phone is locked.
-            keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
-        }),
-    clear: () => SecureStore.deleteItemAsync(TOKEN_KEY),
-};
+export function createSecureTokenStore(key: string): TokenStore {
+    return {
+        read: () => SecureStore.getItemAsync(key),
+        write: (token) =>
+            SecureStore.setItemAsync(key, token, {
+                // iOS can start the app in the background while the phone is locked.
+                keychainAccessible:
+                    SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+            }),
+        clear: () => SecureStore.deleteItemAsync(key),
+    };
+}

@@ -1,4 +1,6 @@
+import { useDraftsStore } from '@/stores/draftsStore';
 import { useOpenedGameStore } from '@/stores/openedGameStore';
+import { usePasskeyOfferStore } from '@/stores/passkeyOfferStore';
 import { usePendingInviteStore } from '@/stores/pendingInviteStore';
 import { usePendingPostsStore } from '@/stores/pendingPostsStore';
 import { useUserStore } from '@/stores/sessionStore';
@@ -14,7 +16,9 @@ interface RegisteredStore {
 const ACCOUNT_STORES: RegisteredStore[] = [
     useOpenedGameStore,
     useUserStore,
+    usePasskeyOfferStore,
     usePendingPostsStore,
+    useDraftsStore,
 ];
 
 /** Kept across accounts, or filled before there is one. */

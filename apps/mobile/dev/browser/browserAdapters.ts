@@ -1,3 +1,4 @@
+import { browserPhotos } from '@/dev/browser/browserPhotos';
 import { BrowserShareReceiver } from '@/dev/browser/BrowserShareReceiver';
 import { subscribeToWindowEvent } from '@/dev/browser/windowEvents';
 import { getDevServerUrl } from '@/dev/serverUrl';
@@ -7,15 +8,16 @@ import type { NetworkAdapter } from '@/platform/network';
 import { createPhoneAdapters } from '@/platform/phoneAdapters';
 import type { TokenStore } from '@/platform/tokenStore';
 
-const TOKEN_KEY = 'dev.token';
 /** Lets a browser test point the page at its own server. */
 const SERVER_URL_KEY = 'dev.serverUrl';
 
-const tokenStore: TokenStore = {
-    read: async () => localStorage.getItem(TOKEN_KEY),
-    write: async (token) => localStorage.setItem(TOKEN_KEY, token),
-    clear: async () => localStorage.removeItem(TOKEN_KEY),
-};
+function createTokenStore(key: string): TokenStore {
+    return {
+        read: async () => localStorage.getItem(key),
+        write: async (token) => localStorage.setItem(key, token),
+        clear: async () => localStorage.removeItem(key),
+    };
+}
 
 const network: NetworkAdapter = {
     subscribe(onChange) {
@@ -43,7 +45,9 @@ export function createBrowserAdapters(): Adapters {
     const phoneAdapters = createPhoneAdapters(serverUrl);
     return {
         ...phoneAdapters,
-        tokenStore,
+        tokenStore: createTokenStore('dev.token'),
+        signedOutTokenStore: createTokenStore('dev.signedOutTokens'),
+        photos: browserPhotos,
         network,
         links,
         ShareReceiver: BrowserShareReceiver,

@@ -10,6 +10,7 @@ export function createFakePhone(server: FakeServer) {
     const events = new EventEmitter();
     const state = {
         token: null as string | null,
+        signedOutTokens: null as string | null,
         clipboardText: '',
         initialUrl: null as string | null,
         timeZone: 'UTC',
@@ -38,6 +39,20 @@ export function createFakePhone(server: FakeServer) {
             read: async () => state.token,
             write: async (token: string) => void (state.token = token),
             clear: async () => void (state.token = null),
+        },
+        signedOutTokenStore: {
+            read: async () => state.signedOutTokens,
+            write: async (tokens: string) =>
+                void (state.signedOutTokens = tokens),
+            clear: async () => void (state.signedOutTokens = null),
+        },
+        passkeys: {
+            createCredential: jest.fn().mockResolvedValue({ id: 'credential' }),
+            getAssertion: jest.fn().mockResolvedValue({ id: 'credential' }),
+        },
+        photos: {
+            pickPhoto: jest.fn().mockResolvedValue({ jpegBase64: '/9j/4A==' }),
+            clearCaches: jest.fn(async () => {}),
         },
         network: {
             subscribe(onChange: (isOnline: boolean) => void) {

@@ -61,6 +61,7 @@ export async function renderApp({
         getMe: user,
         getHome: createHome(),
         getLeaderboard: createLeaderboard(),
+        listPasskeys: { passkeys: [] },
         listBlockedUsers: { users: [] },
         ...answers,
     });

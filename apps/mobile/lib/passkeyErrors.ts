@@ -1,0 +1,30 @@
+export const PASSKEY_FAILURE_MESSAGES = {
+    cancelled: null,
+    noCredentials:
+        'There’s no Daymedal passkey on this phone. Sign in with your email, then add one in Settings.',
+    alreadyRegistered: 'This phone already has a passkey for your account.',
+    unavailable:
+        'Passkeys aren’t working on this phone. Check that it has a screen lock and a password manager turned on.',
+};
+
+export type PasskeyFailure = keyof typeof PASSKEY_FAILURE_MESSAGES;
+
+/**
+ * react-native-passkeys has no common error codes: iOS names the cause in
+ * `code`, Android in `message`, and a WebAuthn DOMException in `name`.
+ */
+export function classifyPasskeyError(
+    error: Error & { code?: string | number }
+): PasskeyFailure {
+    const description = `${error.name} ${error.code} ${error.message}`;
+    if (/USER_?CANCELLED|NotAllowedError/i.test(description)) {
+        return 'cancelled';
+    }
+    if (description.includes('NoCredentials')) {
+        return 'noCredentials';
+    }
+    // ASAuthorizationError 1006 is matchedExcludedCredential.
+    return /InvalidStateError|\b1006\b/.test(description)
+        ? 'alreadyRegistered'
+        : 'unavailable';
+}
