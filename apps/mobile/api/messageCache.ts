@@ -1,6 +1,7 @@
 import type { Message } from '@daymedal/domain';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 
+import { MAX_PAGE_COUNT } from '@/api/cachePersistence';
 import { queryKeys } from '@/api/queryKeys';
 import type { MessagePage } from '@/api/types';
 
@@ -125,5 +126,30 @@ export function removeCachedMessage(
         mapMessages(pages, (messages) =>
             messages.filter((message) => message.id !== id)
         )
+    );
+}
+
+/** Also replaces a first fetch in flight, which invalidating alone would join. */
+export async function refetchMessages(
+    queryClient: QueryClient,
+    boardId: string
+): Promise<void> {
+    const queryKey = queryKeys.messages(boardId);
+    await queryClient.cancelQueries({ queryKey });
+    await queryClient.invalidateQueries({ queryKey });
+}
+
+/** Reopening refetches page by page, so a deep history would delay it. */
+export function dropOldestPages(
+    queryClient: QueryClient,
+    boardId: string
+): void {
+    queryClient.setQueryData<MessageHistory>(
+        queryKeys.messages(boardId),
+        (history) =>
+            history && {
+                pages: history.pages.slice(0, MAX_PAGE_COUNT),
+                pageParams: history.pageParams.slice(0, MAX_PAGE_COUNT),
+            }
     );
 }

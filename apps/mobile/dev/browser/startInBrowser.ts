@@ -27,10 +27,10 @@ function mountPhoneFrame(): HTMLIFrameElement {
 
 function mountApp(adapters: Adapters): void {
     const { App, services } = createApp(adapters);
-    // Phones draw no focus ring around a text field.
+    // Phones draw no focus ring, and grow a multiline field with its text.
     document.head.insertAdjacentHTML(
         'beforeend',
-        '<style>input, textarea { outline: none }</style>'
+        '<style>input, textarea { outline: none } textarea { field-sizing: content }</style>'
     );
     // Lets a browser test open a screen directly.
     Object.assign(window, { navigationRef });

@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useBubbleStyles } from '@/components/chat/bubbleStyles';
+import { useChatActions } from '@/components/chat/chatActions';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import type { HiddenDayItem, MessageItem } from '@/lib/chatItems';
+import { formatTime } from '@/lib/dates';
+import { formatCount } from '@/lib/text';
+import { sizes, spacing } from '@/theme';
+
+export function HiddenBubble({ item }: { item: MessageItem }): ReactNode {
+    const { message, author, isClusterEnd } = item;
+    const bubbleStyles = useBubbleStyles();
+    const { peekDay } = useChatActions();
+    return (
+        <View
+            style={[
+                bubbleStyles.bubble,
+                bubbleStyles.hidden,
+                isClusterEnd && bubbleStyles.incomingTail,
+                styles.bubble,
+            ]}
+        >
+            <Icon name="eye-off-outline" size={18} color="secondaryText" />
+            <Text
+                variant="callout"
+                color="secondaryText"
+                aria-label={`${author.name}: Hidden until you play, ${formatTime(message.createdAt)}`}
+                style={styles.label}
+            >
+                Hidden until you play
+            </Text>
+            <Touchable
+                onPress={() => peekDay(message.puzzleDay)}
+                style={styles.peek}
+            >
+                <Text variant="calloutStrong" color="link">
+                    Peek
+                </Text>
+            </Touchable>
+        </View>
+    );
+}
+
+/** Stands for all hidden messages of an earlier day. */
+export function HiddenDayRow({ item }: { item: HiddenDayItem }): ReactNode {
+    const bubbleStyles = useBubbleStyles();
+    const { openHiddenDay } = useChatActions();
+    const label = formatCount(item.messageCount, 'hidden message');
+    return (
+        <View style={styles.dayRow}>
+            <Touchable
+                aria-label={label}
+                onPress={() => openHiddenDay(item)}
+                style={[bubbleStyles.bubble, bubbleStyles.hidden, styles.day]}
+            >
+                <Icon name="eye-off-outline" size={18} color="secondaryText" />
+                <Text
+                    variant="callout"
+                    color="secondaryText"
+                    style={styles.label}
+                >
+                    {label}
+                </Text>
+                <Icon name="chevron-right" size={18} color="secondaryText" />
+            </Touchable>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    bubble: { paddingVertical: 0, paddingRight: 0 },
+    label: { flexShrink: 1 },
+    peek: {
+        minHeight: sizes.touchTarget,
+        justifyContent: 'center',
+        paddingRight: spacing.md + 2,
+    },
+    dayRow: {
+        alignItems: 'center',
+        paddingTop: spacing.sm,
+        paddingHorizontal: spacing.lg,
+    },
+    day: { minHeight: sizes.touchTarget },
+});

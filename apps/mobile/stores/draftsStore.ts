@@ -1,0 +1,36 @@
+import type { Draft } from '@/lib/drafts';
+import { createPersistedStore } from '@/stores/createPersistedStore';
+
+export interface MessageEdit {
+    messageId: string;
+    original: Draft;
+    draft: Draft;
+}
+
+/** Both maps are keyed by board id; an edit leaves the board's draft intact. */
+export const useDraftsStore = createPersistedStore<{
+    drafts: Partial<Record<string, Draft>>;
+    edits: Partial<Record<string, MessageEdit>>;
+}>('drafts', { drafts: {}, edits: {} });
+
+export function setDraft(boardId: string, draft: Draft | undefined): void {
+    useDraftsStore.setState(({ drafts }) => ({
+        drafts: { ...drafts, [boardId]: draft },
+    }));
+}
+
+export function setMessageEdit(
+    boardId: string,
+    edit: MessageEdit | undefined
+): void {
+    useDraftsStore.setState(({ edits }) => ({
+        edits: { ...edits, [boardId]: edit },
+    }));
+}
+
+/** Leaves an edit of any other message open. */
+export function endMessageEdit(boardId: string, messageId: string): void {
+    if (useDraftsStore.getState().edits[boardId]?.messageId === messageId) {
+        setMessageEdit(boardId, undefined);
+    }
+}
