@@ -25,7 +25,7 @@ export const JOIN_PROBLEMS = {
     },
     noCodePasted: {
         title: 'No code to paste',
-        description: 'Copy the code or the invite link, then paste again.',
+        description: 'Copy the code or the invite link first.',
     },
     alreadyMember: {
         title: 'Already a member',
@@ -47,7 +47,7 @@ export const JOIN_PROBLEMS = {
     },
     offline: {
         title: 'You’re offline',
-        description: 'We’ll look up this code as soon as you’re back online.',
+        description: 'We’ll look it up once you’re back online.',
         isInformational: true,
     },
     unreachable: {

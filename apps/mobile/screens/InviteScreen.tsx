@@ -87,7 +87,7 @@ function BoardInvite({ board }: { board: Board }): ReactNode {
             {isFull ? (
                 <Heading
                     title={JOIN_PROBLEMS.boardFull.title}
-                    description="This code works again once someone leaves."
+                    description="Others can join once someone leaves."
                 />
             ) : (
                 <Heading

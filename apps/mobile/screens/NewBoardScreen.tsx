@@ -21,9 +21,9 @@ import type { Board } from '@/api/types';
 import { GamePicker } from '@/components/games/GamePicker';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { ErrorText } from '@/components/ui/ErrorText';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { playHaptic } from '@/haptics';
 import { useSheet } from '@/hooks/useSheet';
@@ -86,17 +86,12 @@ export function NewBoardScreen({
         <Screen
             footer={
                 <>
-                    {createMutation.error && (
-                        <Text
-                            variant="callout"
-                            color="danger"
-                            role="alert"
-                            aria-live="polite"
-                            isCentered
-                        >
-                            {getErrorMessage(createMutation.error)}
-                        </Text>
-                    )}
+                    <ErrorText
+                        message={
+                            createMutation.error &&
+                            getErrorMessage(createMutation.error)
+                        }
+                    />
                     <Button
                         label={`Create ${getGame(gameId).name} leaderboard`}
                         isLoading={isSaving}

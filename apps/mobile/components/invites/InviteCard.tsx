@@ -1,6 +1,6 @@
 import { getGame, MAX_MEMBERS_PER_BOARD } from '@daymedal/domain';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import type { Board } from '@/api/types';
@@ -9,7 +9,9 @@ import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { palette, radius, spacing, typography } from '@/theme';
 
-const QR_CODE_SIZE = 168;
+const MAX_QR_CODE_SIZE = 184;
+/** Leaves the code under it in view on a short phone. */
+const QR_CODE_HEIGHT_RATIO = 0.2;
 /** Nine characters at this scale fill the card on the narrowest phone. */
 const MAX_CODE_FONT_SCALE = 1.1;
 
@@ -24,6 +26,11 @@ export function InviteCard({
     onCopyCode,
     onCopyLink,
 }: InviteCardProps): ReactNode {
+    const qrCodeSize = Math.min(
+        Math.round(useWindowDimensions().height * QR_CODE_HEIGHT_RATIO),
+        MAX_QR_CODE_SIZE
+    );
+
     return (
         <GameHeaderCard
             gameId={board.gameId}
@@ -39,7 +46,7 @@ export function InviteCard({
             >
                 <QRCode
                     value={board.inviteUrl}
-                    size={QR_CODE_SIZE}
+                    size={qrCodeSize}
                     color={palette.black}
                     backgroundColor={palette.white}
                 />

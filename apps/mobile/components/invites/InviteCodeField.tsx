@@ -2,6 +2,7 @@ import { formatInviteCode, INVITE_CODE_LENGTH } from '@daymedal/domain';
 import { Fragment, type ReactNode, useRef, useState } from 'react';
 import { Platform, Pressable, type TextInput, View } from 'react-native';
 import { CodeField } from 'react-native-confirmation-code-field';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { Text } from '@/components/ui/Text';
 import type { CodeEntry } from '@/lib/codeEntry';
@@ -10,6 +11,9 @@ import { createStyles, radius, spacing } from '@/theme';
 const DASH_INDEX = 4;
 /** Eight cells share the screen's width, so their text cannot grow further. */
 const MAX_CELL_FONT_SCALE = 1.2;
+/** Android's has a row of digits, and no suggestions that rewrite the text. */
+const KEYBOARD_TYPE =
+    Platform.OS === 'android' ? 'visible-password' : 'ascii-capable';
 
 interface InviteCodeFieldProps {
     entry: CodeEntry;
@@ -33,7 +37,12 @@ export function InviteCodeField({
 
     function selectCell(index: number): void {
         onSelectCell(index);
-        inputRef.current?.focus();
+        if (isFocused) {
+            // Android's back button hides the keyboard but keeps the focus.
+            KeyboardController.setFocusTo('current');
+        } else {
+            inputRef.current?.focus();
+        }
     }
 
     function renderCell({ index }: { index: number }): ReactNode {
@@ -95,11 +104,7 @@ export function InviteCodeField({
             caretHidden={characters !== ''}
             autoFocus={hasAutoFocus}
             autoComplete="off"
-            keyboardType={Platform.select({
-                ios: cursorIndex < DASH_INDEX ? 'ascii-capable' : 'number-pad',
-                // Has a row of digits, and no suggestions that rewrite the text.
-                android: 'visible-password',
-            })}
+            keyboardType={KEYBOARD_TYPE}
             renderCell={renderCell}
             rootStyle={styles.field}
             textInputStyle={styles.input}
