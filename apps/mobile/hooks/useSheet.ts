@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 
 export interface SheetControls {
     isOpen: boolean;
@@ -20,14 +20,16 @@ export function useSheet<Subject = void>(): SheetState<Subject> {
     const [isOpen, setIsOpen] = useState(false);
     const [subject, setSubject] = useState<Subject>();
     const onHiddenRef = useRef<() => void>(undefined);
+    // Stable, so that memoized list rows can take it as a prop.
+    const open = useCallback((nextSubject: Subject) => {
+        setSubject(nextSubject);
+        setIsOpen(true);
+    }, []);
 
     return {
         isOpen,
         subject,
-        open(nextSubject) {
-            setSubject(nextSubject);
-            setIsOpen(true);
-        },
+        open,
         close(onHidden) {
             onHiddenRef.current = onHidden;
             setIsOpen(false);
