@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactNode, useState } from 'react';
 
 import { UserContext } from '@/hooks/useUser';
+import { HomeDrawer } from '@/navigation/HomeDrawer';
 import { getInviteOptions } from '@/navigation/inviteOptions';
 import { AppListeners, SignedInListeners } from '@/navigation/Listeners';
 import { createNavigationTheme } from '@/navigation/navigationTheme';
@@ -11,13 +12,16 @@ import { getModalOptions, getStackOptions } from '@/navigation/screenOptions';
 import { ShareListener } from '@/navigation/ShareListener';
 import { BoardSettingsScreen } from '@/screens/BoardSettingsScreen';
 import { ChatScreen } from '@/screens/ChatScreen';
-import { HomeScreen } from '@/screens/HomeScreen';
+import { DeleteAccountScreen } from '@/screens/DeleteAccountScreen';
+import { EditNameScreen } from '@/screens/EditNameScreen';
 import { IconPickerScreen } from '@/screens/IconPickerScreen';
 import { InviteScreen } from '@/screens/InviteScreen';
 import { JoinScreen } from '@/screens/JoinScreen';
 import { LeaderboardScreen } from '@/screens/LeaderboardScreen';
 import { NewBoardScreen } from '@/screens/NewBoardScreen';
+import { PasskeysScreen } from '@/screens/PasskeysScreen';
 import { PasteScreen } from '@/screens/PasteScreen';
+import { PrivacyScreen } from '@/screens/PrivacyScreen';
 import { SetupNameScreen } from '@/screens/SetupNameScreen';
 import { SignInScreen } from '@/screens/SignInScreen';
 import { VerifyCodeScreen } from '@/screens/VerifyCodeScreen';
@@ -81,7 +85,7 @@ export function RootNavigator(): ReactNode {
                             <Stack.Group>
                                 <Stack.Screen
                                     name="Home"
-                                    component={HomeScreen}
+                                    component={HomeDrawer}
                                     options={{ headerShown: false }}
                                 />
                                 <Stack.Screen
@@ -97,6 +101,31 @@ export function RootNavigator(): ReactNode {
                                     name="Chat"
                                     component={ChatScreen}
                                     getId={({ params }) => params.boardId}
+                                />
+                                <Stack.Screen
+                                    name="EditName"
+                                    component={EditNameScreen}
+                                    options={{ title: 'Name' }}
+                                />
+                                <Stack.Screen
+                                    name="EditIcon"
+                                    component={IconPickerScreen}
+                                    options={{ title: 'Pick your icon' }}
+                                />
+                                <Stack.Screen
+                                    name="Passkeys"
+                                    component={PasskeysScreen}
+                                    options={{ title: 'Passkeys' }}
+                                />
+                                <Stack.Screen
+                                    name="Privacy"
+                                    component={PrivacyScreen}
+                                    options={{ title: 'Privacy' }}
+                                />
+                                <Stack.Screen
+                                    name="DeleteAccount"
+                                    component={DeleteAccountScreen}
+                                    options={{ title: 'Delete account' }}
                                 />
                             </Stack.Group>
                             <Stack.Group screenOptions={getModalOptions}>

@@ -48,10 +48,13 @@ type RouteEntry = {
  * pushed over a modal would be presented inside it on iOS.
  */
 export function openAboveHome(...routes: RouteEntry[]): void {
-    // Keeping Home's key keeps it mounted.
-    const key = navigationRef.getRootState()?.routes[0]?.key;
+    // Keeping the keys of Home and of its drawer's screen keeps both mounted.
+    const home = navigationRef.getRootState()?.routes[0];
+    const state = {
+        routes: [{ key: home?.state?.routes[0]?.key, name: 'HomeContent' }],
+    };
     navigationRef.resetRoot({
         index: routes.length,
-        routes: [{ key, name: 'Home' }, ...routes],
+        routes: [{ key: home?.key, name: 'Home', state }, ...routes],
     });
 }

@@ -68,10 +68,11 @@ export const phonePhotos: PhotosAdapter = {
             allowsEditing: true,
             aspect: [1, 1],
         });
-        if (!assets) {
+        const asset = assets?.[0];
+        if (!asset) {
             return 'cancelled';
         }
-        const jpeg = await consumeFile(assets[0].uri, ({ uri }) =>
+        const jpeg = await consumeFile(asset.uri, ({ uri }) =>
             saveSquareJpeg(uri)
         );
         return {

@@ -1,4 +1,4 @@
-import { DrawerActions } from '@react-navigation/native';
+import { DrawerActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { RefreshControl } from 'react-native';
 
@@ -15,9 +15,11 @@ import { HomeHeader } from '@/components/home/HomeHeader';
 import { UnplayedGames } from '@/components/home/UnplayedGames';
 import { PasteButton } from '@/components/paste/PasteButton';
 import { PendingScores } from '@/components/paste/PendingScores';
+import { PasskeyOfferCard } from '@/components/settings/PasskeyOfferCard';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonRows } from '@/components/ui/Skeleton';
+import { usePasskeyOffer } from '@/hooks/usePasskeyOffer';
 import { usePlayGame } from '@/hooks/usePlayGame';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useRollover } from '@/hooks/useRollover';
@@ -25,10 +27,10 @@ import { useSheet } from '@/hooks/useSheet';
 import { useUser } from '@/hooks/useUser';
 import { useValueBetweenTouches } from '@/hooks/useValueBetweenTouches';
 import { getNextRollover, getUnplayedGames } from '@/lib/unplayedGames';
-import type { ScreenProps } from '@/navigation/routes';
 import { usePendingPostsStore } from '@/stores/pendingPostsStore';
 
-export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
+export function HomeScreen(): ReactNode {
+    const navigation = useNavigation();
     const user = useUser();
     const homeQuery = useHomeQuery();
     const { value: home, touchTrackingProps } = useValueBetweenTouches(
@@ -40,6 +42,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
     const playGame = usePlayGame();
     const updateMembership = useUpdateMembership();
     const removeMember = useRemoveMember();
+    const passkeyOffer = usePasskeyOffer();
     const menuSheet = useSheet<string>();
     const leaveSheet = useSheet();
 
@@ -77,6 +80,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
                 onCreate={openNewBoard}
             />
             <PendingScores />
+            {passkeyOffer && <PasskeyOfferCard {...passkeyOffer} />}
             {!home && (
                 <QueryFallback
                     query={homeQuery}

@@ -8,6 +8,7 @@ import { useSignInWithPasskey } from '@/api/calls/passkeyHooks';
 import { getErrorMessage } from '@/api/errors';
 import mark from '@/assets/brand/mark.png';
 import { PendingInviteCard } from '@/components/invites/PendingInviteCard';
+import { SharedScoresNotice } from '@/components/paste/SharedScoresNotice';
 import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { Screen } from '@/components/ui/Screen';
@@ -69,6 +70,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
                 </Text>
             </View>
             {pendingInvite && <PendingInviteCard {...pendingInvite} />}
+            <SharedScoresNotice />
             <View style={styles.form}>
                 <TextField
                     label="Email address"

@@ -9,6 +9,8 @@ import { createStyles, radius, spacing } from '@/theme';
 
 interface IconOptionProps {
     iconId: number;
+    label: string;
+    image: number;
     /** Null unless this option is the selected one. */
     selectedColor: string | null;
     onSelect: (iconId: number) => void;
@@ -17,11 +19,12 @@ interface IconOptionProps {
 // Memoized so that a tap renders two options instead of all 90.
 const IconOption = memo(function IconOption({
     iconId,
+    label,
+    image,
     selectedColor,
     onSelect,
 }: IconOptionProps): ReactNode {
     const styles = useStyles();
-    const { label, image } = PROFILE_ICONS[iconId];
     return (
         <Touchable
             role="radio"
@@ -59,10 +62,12 @@ export function IconGrid({
     const styles = useStyles();
     return (
         <Card role="radiogroup" aria-label="Icon" style={styles.grid}>
-            {PROFILE_ICONS.map(({ label }, iconId) => (
+            {PROFILE_ICONS.map(({ label, image }, iconId) => (
                 <IconOption
                     key={label}
                     iconId={iconId}
+                    label={label}
+                    image={image}
                     selectedColor={iconId === selectedIconId ? color : null}
                     onSelect={onSelect}
                 />

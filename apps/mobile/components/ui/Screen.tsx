@@ -47,6 +47,8 @@ interface ScreenProps extends ScrollViewProps {
     hasHeader?: boolean;
     /** For screens that show cached data. */
     hasOfflineBanner?: boolean;
+    /** The distance kept between the focused field and the keyboard. */
+    bottomOffset?: number;
 }
 
 /** Scrolling content with gutters, clear of the safe areas and the keyboard. */

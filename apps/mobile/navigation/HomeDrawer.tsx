@@ -1,0 +1,47 @@
+import {
+    createDrawerNavigator,
+    getDrawerStatusFromState,
+} from '@react-navigation/drawer';
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { HomeScreen } from '@/screens/HomeScreen';
+import { SettingsScreen } from '@/screens/SettingsScreen';
+import { sizes, useTheme } from '@/theme';
+
+const MAX_DRAWER_WIDTH = 320;
+
+const Drawer = createDrawerNavigator<{ HomeContent: undefined }>();
+
+/** Wraps Home alone, so its swipe never competes with another screen's. */
+export function HomeDrawer(): ReactNode {
+    const { colors } = useTheme();
+    const { width } = useWindowDimensions();
+    return (
+        <Drawer.Navigator
+            drawerContent={({ state }) => (
+                <SettingsScreen
+                    isOpen={getDrawerStatusFromState(state) === 'open'}
+                />
+            )}
+            screenOptions={{
+                title: 'Leaderboards',
+                headerShown: false,
+                drawerType: 'front',
+                overlayAccessibilityLabel: 'Close settings',
+                drawerStyle: {
+                    width: Math.min(
+                        MAX_DRAWER_WIDTH,
+                        width - sizes.touchTarget
+                    ),
+                    backgroundColor: colors.background,
+                    // The scrim is invisible on the dark theme's black.
+                    borderEndWidth: 1,
+                    borderEndColor: colors.hairline,
+                },
+            }}
+        >
+            <Drawer.Screen name="HomeContent" component={HomeScreen} />
+        </Drawer.Navigator>
+    );
+}
