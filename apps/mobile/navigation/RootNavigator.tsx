@@ -10,6 +10,7 @@ import { createNavigationTheme } from '@/navigation/navigationTheme';
 import { navigationRef, type RouteParams } from '@/navigation/routes';
 import { getModalOptions, getStackOptions } from '@/navigation/screenOptions';
 import { ShareListener } from '@/navigation/ShareListener';
+import { BlockedMembersScreen } from '@/screens/BlockedMembersScreen';
 import { BoardSettingsScreen } from '@/screens/BoardSettingsScreen';
 import { ChatScreen } from '@/screens/ChatScreen';
 import { DeleteAccountScreen } from '@/screens/DeleteAccountScreen';
@@ -18,13 +19,16 @@ import { IconPickerScreen } from '@/screens/IconPickerScreen';
 import { InviteScreen } from '@/screens/InviteScreen';
 import { JoinScreen } from '@/screens/JoinScreen';
 import { LeaderboardScreen } from '@/screens/LeaderboardScreen';
+import { MemberStatsScreen } from '@/screens/MemberStatsScreen';
 import { NewBoardScreen } from '@/screens/NewBoardScreen';
 import { PasskeysScreen } from '@/screens/PasskeysScreen';
 import { PasteScreen } from '@/screens/PasteScreen';
 import { PrivacyScreen } from '@/screens/PrivacyScreen';
+import { ReportScreen } from '@/screens/ReportScreen';
 import { SetupNameScreen } from '@/screens/SetupNameScreen';
 import { SignInScreen } from '@/screens/SignInScreen';
 import { VerifyCodeScreen } from '@/screens/VerifyCodeScreen';
+import { WinTablesScreen } from '@/screens/WinTablesScreen';
 import { useSessionStatus, useUserStore } from '@/stores/sessionStore';
 import { useTheme } from '@/theme';
 
@@ -103,6 +107,21 @@ export function RootNavigator(): ReactNode {
                                     getId={({ params }) => params.boardId}
                                 />
                                 <Stack.Screen
+                                    name="MemberStats"
+                                    component={MemberStatsScreen}
+                                    options={{ title: 'Stats' }}
+                                />
+                                <Stack.Screen
+                                    name="WinTables"
+                                    component={WinTablesScreen}
+                                    options={{ title: 'All wins' }}
+                                />
+                                <Stack.Screen
+                                    name="BlockedMembers"
+                                    component={BlockedMembersScreen}
+                                    options={{ title: 'Blocked members' }}
+                                />
+                                <Stack.Screen
                                     name="EditName"
                                     component={EditNameScreen}
                                     options={{ title: 'Name' }}
@@ -143,6 +162,10 @@ export function RootNavigator(): ReactNode {
                                     name="Invite"
                                     component={InviteScreen}
                                     options={getInviteOptions}
+                                />
+                                <Stack.Screen
+                                    name="Report"
+                                    component={ReportScreen}
                                 />
                                 <Stack.Screen
                                     name="Join"
