@@ -34,6 +34,8 @@ module.exports = {
     android: {
         package: APP_ID,
         allowBackup: false,
+        // Without it Android issues no device token, so no pushes arrive.
+        googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
         adaptiveIcon: {
             foregroundImage: getBrandImage('adaptive-icon'),
             monochromeImage: getBrandImage('monochrome-icon'),

@@ -93,6 +93,7 @@ export function persistCache(
             shouldDehydrateQuery: (query) =>
                 useTokenStore.getState().token !== null &&
                 query.state.data !== undefined &&
+                query.queryKey[0] !== 'notificationPermission' &&
                 query.queryKey[0] !== 'invite',
         },
     });

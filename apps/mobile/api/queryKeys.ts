@@ -1,6 +1,7 @@
 export const queryKeys = {
     home: () => ['home'] as const,
     invite: (code: string) => ['invite', code] as const,
+    notificationPermission: () => ['notificationPermission'] as const,
     passkeys: () => ['passkeys'] as const,
     blockedUsers: () => ['blockedUsers'] as const,
 

@@ -3,7 +3,7 @@ import { type GameId, parseShareText } from '@daymedal/domain';
 import type { GameStatus, Home } from '@/api/types';
 import { getCurrentPuzzleDay } from '@/lib/dates';
 
-interface QueuedScore {
+export interface QueuedScore {
     gameId: GameId;
     rawText: string;
     createdAt: string;

@@ -1,15 +1,21 @@
 import { useUserRefreshOnForeground } from '@/api/calls/userHooks';
 import { useReactionEvents } from '@/api/realtime/useReactionEvents';
 import { useRealtimeConnection } from '@/api/realtime/useRealtimeConnection';
+import { useNotificationCleanup } from '@/hooks/useNotificationCleanup';
+import { usePushTokenRegistration } from '@/hooks/usePushTokenRegistration';
+import { useReminderSchedule } from '@/hooks/useReminderSchedule';
 import { useBoardRemovals } from '@/navigation/useBoardRemovals';
 import { useInviteLinks } from '@/navigation/useInviteLinks';
+import { useNotificationRouting } from '@/navigation/useNotificationRouting';
 import { usePasteOffer } from '@/navigation/usePasteOffer';
 import { usePendingInviteJoin } from '@/navigation/usePendingInviteJoin';
+import { usePermissionPrompt } from '@/navigation/usePermissionPrompt';
 import { usePostQueue } from '@/navigation/usePostQueue';
 
 /** Hooks that run in every session state, once the stores are hydrated. */
 export function AppListeners(): null {
     useInviteLinks();
+    useNotificationCleanup();
     return null;
 }
 
@@ -22,5 +28,9 @@ export function SignedInListeners(): null {
     usePostQueue();
     usePasteOffer();
     usePendingInviteJoin();
+    usePushTokenRegistration();
+    useNotificationRouting();
+    usePermissionPrompt();
+    useReminderSchedule();
     return null;
 }

@@ -5,9 +5,11 @@ import type { io } from 'socket.io-client';
 import type { ClipboardAdapter } from '@/platform/clipboard';
 import type { LinksAdapter } from '@/platform/links';
 import type { NetworkAdapter } from '@/platform/network';
+import type { NotificationsAdapter } from '@/platform/notifications';
 import type { PasskeysAdapter } from '@/platform/passkeys';
 import type { PhotosAdapter } from '@/platform/photos';
 import type { ShareReceiverProps } from '@/platform/shareReceiver';
+import type { TimePickerAdapter } from '@/platform/timePicker';
 import type { TokenStore } from '@/platform/tokenStore';
 
 /** Everything outside JavaScript that the app uses. Entry points supply it. */
@@ -24,6 +26,8 @@ export interface Adapters {
     network: NetworkAdapter;
     clipboard: ClipboardAdapter;
     links: LinksAdapter;
+    notifications: NotificationsAdapter;
+    timePicker: TimePickerAdapter;
     ShareReceiver: ComponentType<ShareReceiverProps>;
     getInstallReferrer: () => Promise<string | null>;
     openShareSheet: (message: string) => Promise<void>;

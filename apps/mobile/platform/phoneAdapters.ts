@@ -7,10 +7,12 @@ import { phoneClipboard } from '@/platform/clipboard';
 import { getInstallReferrer } from '@/platform/installReferrer';
 import { phoneLinks } from '@/platform/links';
 import { createPhoneNetwork } from '@/platform/network';
+import { createPhoneNotifications } from '@/platform/notifications';
 import { phonePasskeys } from '@/platform/passkeys';
 import { phonePhotos } from '@/platform/photos';
 import { PhoneShareReceiver } from '@/platform/shareReceiver';
 import { openShareSheet } from '@/platform/shareSheet';
+import { phoneTimePicker } from '@/platform/timePicker';
 import { createSecureTokenStore } from '@/platform/tokenStore';
 
 export function createPhoneAdapters(serverUrl: string): Adapters {
@@ -26,6 +28,8 @@ export function createPhoneAdapters(serverUrl: string): Adapters {
         network: createPhoneNetwork(serverUrl),
         clipboard: phoneClipboard,
         links: phoneLinks,
+        notifications: createPhoneNotifications(),
+        timePicker: phoneTimePicker,
         ShareReceiver: PhoneShareReceiver,
         getInstallReferrer,
         openShareSheet,

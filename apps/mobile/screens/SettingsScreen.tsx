@@ -7,12 +7,14 @@ import { useHomeQuery } from '@/api/calls/homeHooks';
 import { useUpdateMembership } from '@/api/calls/membershipHooks';
 import { refreshUser } from '@/api/calls/userHooks';
 import { useServices } from '@/api/services';
+import { NotificationSettings } from '@/components/notifications/NotificationSettings';
 import { MutedBoards } from '@/components/settings/MutedBoards';
 import { ProfileSummary } from '@/components/settings/ProfileSummary';
 import { SignOutSheet } from '@/components/settings/SignOutSheet';
 import { RowGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
+import { useNotificationSettings } from '@/hooks/useNotificationSettings';
 import { useSheet } from '@/hooks/useSheet';
 import { useUser } from '@/hooks/useUser';
 import { usePendingPostsStore } from '@/stores/pendingPostsStore';
@@ -26,6 +28,7 @@ export function SettingsScreen({ isOpen }: { isOpen: boolean }): ReactNode {
     const mutedBoards = boards.filter((board) => board.muted);
     const unsentPostCount = usePendingPostsStore((state) => state.posts.length);
     const updateMembership = useUpdateMembership();
+    const notificationSettings = useNotificationSettings();
     const signOut = useSignOut();
     const signOutSheet = useSheet();
 
@@ -59,6 +62,7 @@ export function SettingsScreen({ isOpen }: { isOpen: boolean }): ReactNode {
                         onPress={() => navigation.navigate('Passkeys')}
                     />
                 </RowGroup>
+                <NotificationSettings settings={notificationSettings} />
                 {mutedBoards.length > 0 && (
                     <MutedBoards
                         boards={mutedBoards}

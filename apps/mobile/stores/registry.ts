@@ -1,4 +1,8 @@
 import { useDraftsStore } from '@/stores/draftsStore';
+import {
+    useNotificationHistoryStore,
+    useReminderStore,
+} from '@/stores/notificationStores';
 import { useOpenedGameStore } from '@/stores/openedGameStore';
 import { usePasskeyOfferStore } from '@/stores/passkeyOfferStore';
 import { usePendingInviteStore } from '@/stores/pendingInviteStore';
@@ -19,12 +23,14 @@ const ACCOUNT_STORES: RegisteredStore[] = [
     usePasskeyOfferStore,
     usePendingPostsStore,
     useDraftsStore,
+    useReminderStore,
 ];
 
 /** Kept across accounts, or filled before there is one. */
 const DEVICE_STORES: RegisteredStore[] = [
     usePendingInviteStore,
     useSharedScoresStore,
+    useNotificationHistoryStore,
 ];
 
 export const PERSISTED_STORES = [...ACCOUNT_STORES, ...DEVICE_STORES];

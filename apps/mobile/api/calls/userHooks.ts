@@ -22,6 +22,8 @@ function applySavedUser({ queryClient }: Services, user: User): void {
 export function useUpdateUser(): UseMutationResult<User, Error, UserChanges> {
     const services = useServices();
     return useMutation({
+        // Quick taps on a switch must reach the server in order.
+        scope: { id: 'updateUser' },
         mutationFn: async (changes) =>
             (await services.api.updateMe(null, changes)).data,
         onSuccess: (user) => applySavedUser(services, user),

@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { SheetControls } from '@/hooks/useSheet';
+import { registerOpenSheet } from '@/stores/openSheetsStore';
 import { createStyles, durations, radius, spacing } from '@/theme';
 
 interface SheetProps {
@@ -19,6 +20,11 @@ export function Sheet({ sheet, children }: SheetProps): ReactNode {
     const window = useWindowDimensions();
     const isMotionReduced = useReducedMotion();
     const dismiss = (): void => sheet.close();
+
+    useEffect(
+        () => (sheet.isOpen ? registerOpenSheet() : undefined),
+        [sheet.isOpen]
+    );
 
     return (
         <Modal

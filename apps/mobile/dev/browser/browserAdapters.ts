@@ -1,5 +1,7 @@
+import { browserNotifications } from '@/dev/browser/browserNotifications';
 import { browserPhotos } from '@/dev/browser/browserPhotos';
 import { BrowserShareReceiver } from '@/dev/browser/BrowserShareReceiver';
+import { BrowserTimePicker } from '@/dev/browser/BrowserTimePicker';
 import { subscribeToWindowEvent } from '@/dev/browser/windowEvents';
 import { getDevServerUrl } from '@/dev/serverUrl';
 import type { Adapters } from '@/platform/adapters';
@@ -50,6 +52,8 @@ export function createBrowserAdapters(): Adapters {
         photos: browserPhotos,
         network,
         links,
+        notifications: browserNotifications,
+        timePicker: { kind: 'inline', Picker: BrowserTimePicker },
         ShareReceiver: BrowserShareReceiver,
         // `?referrer=` stands for the Play Store link that installed the app.
         getInstallReferrer: async () =>

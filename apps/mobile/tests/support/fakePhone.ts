@@ -2,6 +2,7 @@ import { act } from '@testing-library/react-native';
 import { EventEmitter } from 'node:events';
 
 import type { Adapters } from '@/platform/adapters';
+import { createFakeNotifications } from '@/tests/support/fakeNotifications';
 import type { FakeServer } from '@/tests/support/fakeServer';
 import { createFakeShareSheet } from '@/tests/support/fakeShareSheet';
 
@@ -28,9 +29,12 @@ export function createFakePhone(server: FakeServer) {
     }
 
     const { ShareReceiver, ...shareSheet } = createFakeShareSheet();
+    const notifications = createFakeNotifications();
 
     const adapters = {
         ShareReceiver,
+        notifications: notifications.adapter,
+        timePicker: { kind: 'dialog', open() {} } as Adapters['timePicker'],
         serverUrl: 'https://daymedal.example',
         sendHttpRequest: server.sendHttpRequest,
         createSocket: (() => server.socket) as never,
@@ -80,6 +84,7 @@ export function createFakePhone(server: FakeServer) {
     return {
         adapters,
         state,
+        notifications,
         ...shareSheet,
         openLink: (url: string) => emit('url', url),
         setOnline(isOnline: boolean) {
