@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { ReasonPicker } from '@/components/safety/ReasonPicker';
 import { Button } from '@/components/ui/Button';
+import { ErrorText } from '@/components/ui/ErrorText';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
@@ -22,16 +23,7 @@ export function ReportFormView({
         <Screen
             footer={
                 <>
-                    {form.sendError !== null && (
-                        <Text
-                            variant="callout"
-                            color="danger"
-                            role="alert"
-                            isCentered
-                        >
-                            {form.sendError}
-                        </Text>
-                    )}
+                    <ErrorText message={form.sendError} />
                     <Button
                         label="Send report"
                         isLoading={form.isSending}
