@@ -19,6 +19,7 @@ import { getCurrentPuzzleDay } from '@/lib/dates';
 import {
     type PendingMessage,
     usePendingPostsStore,
+    usePendingScores,
 } from '@/stores/pendingPostsStore';
 
 type MessagesQuery = ReturnType<typeof useMessagesQuery>;
@@ -93,6 +94,9 @@ export function useChat(boardId: string): Chat {
                 .filter((post) => post.boardId === boardId)
         )
     );
+    const hasQueuedScore = usePendingScores().some(
+        ({ gameId, state }) => gameId === board?.gameId && state !== 'failed'
+    );
     useMessageEvents(boardId);
     useChatReadPosition(boardId, board && history);
 
@@ -117,7 +121,7 @@ export function useChat(boardId: string): Chat {
               })
             : [],
         pendingQuery: [messagesQuery, boardQuery].find(({ data }) => !data),
-        spoilerCount: hasPlayedToday ? 0 : spoilers.length,
+        spoilerCount: hasPlayedToday || hasQueuedScore ? 0 : spoilers.length,
         olderMessagesState: getOlderMessagesState(messagesQuery),
         loadOlderMessages: () =>
             void messagesQuery.fetchNextPage({ cancelRefetch: false }),

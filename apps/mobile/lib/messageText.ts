@@ -1,21 +1,23 @@
 import type { Mention } from '@daymedal/domain';
 import { find } from 'linkifyjs';
 
-const EMOJI_ELEMENT =
-    /\p{Extended_Pictographic}(?:\uFE0F|\p{Emoji_Modifier}|[\u{E0020}-\u{E007F}])*/u
-        .source;
-const FLAG_OR_KEYCAP = /\p{Regional_Indicator}{2}|[#*\d]\uFE0F?\u20E3/u.source;
-const UP_TO_THREE_EMOJIS = new RegExp(
-    `^(?:(?:${FLAG_OR_KEYCAP}|${EMOJI_ELEMENT}(?:\\u200D${EMOJI_ELEMENT})*) ?){1,3}$`,
-    'u'
-);
+/** A flag, a keycap, or pictographs with their modifiers and joiners. */
+const EMOJI =
+    /\p{Regional_Indicator}{2}|[#*\d]\uFE0F?\u20E3|\p{Extended_Pictographic}(?:\uFE0F|\p{Emoji_Modifier}|[\u{E0020}-\u{E007F}]|\u200D\p{Extended_Pictographic})*/gu;
+const MAX_LARGE_EMOJI_COUNT = 3;
 
 export type TextSegment =
     | { type: 'plain' | 'mention'; text: string }
     | { type: 'link'; text: string; url: string };
 
+/** A longer run of emoji, such as a pasted result grid, does not count. */
 export function isEmojiOnly(text: string): boolean {
-    return UP_TO_THREE_EMOJIS.test(text);
+    const emojiCount = text.match(EMOJI)?.length ?? 0;
+    return (
+        emojiCount > 0 &&
+        emojiCount <= MAX_LARGE_EMOJI_COUNT &&
+        text.replace(EMOJI, '').trim() === ''
+    );
 }
 
 function splitLinks(text: string): TextSegment[] {

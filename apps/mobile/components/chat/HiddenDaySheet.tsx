@@ -25,8 +25,8 @@ export function HiddenDaySheet({
     return (
         <ConfirmSheet
             sheet={sheet}
-            title={`Messages from ${date}`}
-            description={`You didn’t play ${puzzle}, and these may give it away. Nobody is told if you peek.`}
+            title={date}
+            description={`You didn’t play ${puzzle}, and these messages may give it away. Nobody is told if you peek.`}
             confirmLabel="Peek"
             cancelLabel="Keep hidden"
             onConfirm={() => peekDay(puzzleDay)}

@@ -73,10 +73,12 @@ export function MessageList({
 }: MessageListProps): ReactNode {
     const keyboardOffset = useKeyboardOffset();
     const swipeOffset = useSharedValue(0);
+    // Until its initial scroll to the end, the list counts as near its start.
+    const [isPositioned, setIsPositioned] = useState(false);
     const unseenCount = useUnseenCount(listRef, items);
 
     function loadOlderIfAvailable(): void {
-        if (olderMessagesState === 'available') {
+        if (isPositioned && olderMessagesState === 'available') {
             onLoadOlder();
         }
     }
@@ -88,7 +90,10 @@ export function MessageList({
             loadOlderIfAvailable();
         }
     });
-    useEffect(() => continueLoading(), [olderMessagesState, items]);
+    useEffect(
+        () => continueLoading(),
+        [isPositioned, olderMessagesState, items]
+    );
 
     function renderItem({ item }: { item: ChatItem }): ReactNode {
         switch (item.type) {
@@ -129,6 +134,7 @@ export function MessageList({
                 maintainScrollAtEnd
                 maintainScrollAtEndThreshold={FOLLOW_THRESHOLD}
                 maintainVisibleContentPosition
+                onReady={() => setIsPositioned(true)}
                 onStartReached={loadOlderIfAvailable}
                 onStartReachedThreshold={PREFETCH_THRESHOLD}
                 ListHeaderComponent={

@@ -19,6 +19,10 @@ import { durations, sizes, spacing } from '@/theme';
 
 const AVATAR_SIZE = 28;
 const AVATAR_COLUMN_WIDTH = spacing.md + AVATAR_SIZE + spacing.sm;
+const INCOMING_MARGIN = spacing.xl;
+const MAX_BUBBLE_WIDTH = 290;
+/** Incoming bubbles move only far enough to clear the time column. */
+const INCOMING_SWIPE_RATIO = 1 - INCOMING_MARGIN / TIME_COLUMN_WIDTH;
 const FADE_IN = {
     animationName: { from: { opacity: 0 }, to: { opacity: 1 } },
     animationDuration: durations.medium,
@@ -33,31 +37,30 @@ export function MessageRow({ item, swipeOffset }: MessageRowProps): ReactNode {
     const { message, author, isOwn, isClusterStart, isClusterEnd } = item;
     const { openMember } = useChatActions();
     const [wasHidden] = useState(message.isHidden);
+    const bubbleRatio = isOwn ? 1 : INCOMING_SWIPE_RATIO;
+    const contentStyle = useAnimatedStyle(() => ({
+        transform: [{ translateX: swipeOffset.get() * bubbleRatio }],
+    }));
     const timeStyle = useAnimatedStyle(() => ({
-        transform: [{ translateX: swipeOffset.get() }],
+        transform: [{ translateX: swipeOffset.get() * (1 - bubbleRatio) }],
     }));
-    // Incoming bubbles end left of the time column, so they stay in position.
-    const bubbleStyle = useAnimatedStyle(() => ({
-        transform: [{ translateX: isOwn ? swipeOffset.get() : 0 }],
-    }));
+    const lineStyle = isOwn ? styles.own : styles.incoming;
 
     return (
         <View style={[styles.row, isClusterStart && styles.clusterStart]}>
-            {!isOwn && isClusterStart && (
-                <Text
-                    variant="caption"
-                    color="secondaryText"
-                    numberOfLines={1}
-                    aria-hidden
-                    style={styles.name}
-                >
-                    {author.name}
-                </Text>
-            )}
-            <View>
-                <Animated.View
-                    style={[isOwn ? styles.own : styles.incoming, bubbleStyle]}
-                >
+            <Animated.View style={contentStyle}>
+                {!isOwn && isClusterStart && (
+                    <Text
+                        variant="caption"
+                        color="secondaryText"
+                        numberOfLines={1}
+                        aria-hidden
+                        style={styles.name}
+                    >
+                        {author.name}
+                    </Text>
+                )}
+                <View style={lineStyle}>
                     {message.isHidden ? (
                         <HiddenBubble item={item} />
                     ) : (
@@ -67,33 +70,33 @@ export function MessageRow({ item, swipeOffset }: MessageRowProps): ReactNode {
                             <MessageBubble item={item} />
                         </Animated.View>
                     )}
-                </Animated.View>
-                {!isOwn && isClusterEnd && (
-                    <Touchable
-                        aria-label={`${author.name}’s stats`}
-                        onPress={() => openMember(author.userId)}
-                        style={styles.avatar}
-                    >
-                        <Avatar profile={author} size={AVATAR_SIZE} />
-                    </Touchable>
-                )}
-                <Animated.View aria-hidden style={[styles.time, timeStyle]}>
-                    <Text
-                        variant="caption"
-                        color="secondaryText"
-                        numberOfLines={1}
-                        adjustsFontSizeToFit
-                        style={styles.timeLabel}
-                    >
-                        {formatTime(message.createdAt)}
-                    </Text>
-                </Animated.View>
-            </View>
-            <View style={isOwn ? styles.own : styles.incoming}>
-                <View style={styles.bubble}>
-                    <MessageFooter item={item} />
+                    {!isOwn && isClusterEnd && (
+                        <Touchable
+                            aria-label={`${author.name}’s stats`}
+                            onPress={() => openMember(author.userId)}
+                            style={styles.avatar}
+                        >
+                            <Avatar profile={author} size={AVATAR_SIZE} />
+                        </Touchable>
+                    )}
+                    <Animated.View aria-hidden style={[styles.time, timeStyle]}>
+                        <Text
+                            variant="caption"
+                            color="secondaryText"
+                            numberOfLines={1}
+                            adjustsFontSizeToFit
+                            style={styles.timeLabel}
+                        >
+                            {formatTime(message.createdAt)}
+                        </Text>
+                    </Animated.View>
                 </View>
-            </View>
+                <View style={lineStyle}>
+                    <View style={styles.bubble}>
+                        <MessageFooter item={item} />
+                    </View>
+                </View>
+            </Animated.View>
         </View>
     );
 }
@@ -103,13 +106,13 @@ const styles = StyleSheet.create({
     clusterStart: { paddingTop: spacing.sm + 2 },
     name: {
         marginLeft: AVATAR_COLUMN_WIDTH + spacing.md,
-        marginRight: TIME_COLUMN_WIDTH,
+        marginRight: INCOMING_MARGIN,
         marginBottom: 2,
     },
     incoming: {
         flexDirection: 'row',
         paddingLeft: AVATAR_COLUMN_WIDTH,
-        paddingRight: TIME_COLUMN_WIDTH,
+        paddingRight: INCOMING_MARGIN,
     },
     own: {
         flexDirection: 'row',
@@ -117,9 +120,10 @@ const styles = StyleSheet.create({
         paddingLeft: TIME_COLUMN_WIDTH,
         paddingRight: spacing.md,
     },
-    bubble: { flexShrink: 1 },
+    bubble: { flexShrink: 1, maxWidth: MAX_BUBBLE_WIDTH },
     avatar: {
         position: 'absolute',
+        left: 0,
         bottom: 0,
         width: AVATAR_COLUMN_WIDTH,
         height: sizes.touchTarget,

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { KeyboardDock } from '@/components/chat/KeyboardDock';
-import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { formatCount } from '@/lib/text';
 import { createStyles, radius, sizes, spacing } from '@/theme';
@@ -18,25 +18,22 @@ export function NewMessagesButton({
     onPress,
 }: NewMessagesButtonProps): ReactNode {
     const styles = useStyles();
+    const label = formatCount(messageCount, 'new message');
+    const hasNewMessages = messageCount > 0;
     return (
         <KeyboardDock style={styles.dock}>
-            {messageCount > 0 ? (
-                <Button
-                    label={formatCount(messageCount, 'new message')}
-                    icon="arrow-down"
-                    size="small"
-                    onPress={onPress}
-                    style={styles.count}
-                />
-            ) : (
-                <Touchable
-                    aria-label="Go to the latest message"
-                    onPress={onPress}
-                    style={styles.circle}
-                >
-                    <Icon name="chevron-down" size={26} />
-                </Touchable>
-            )}
+            <Touchable
+                aria-label={hasNewMessages ? label : 'Go to the latest message'}
+                onPress={onPress}
+                style={[styles.button, hasNewMessages && styles.labeled]}
+            >
+                {hasNewMessages && (
+                    <Text variant="calloutStrong" color="link">
+                        {label}
+                    </Text>
+                )}
+                <Icon name="chevron-down" size={24} color="link" />
+            </Touchable>
         </KeyboardDock>
     );
 }
@@ -49,13 +46,15 @@ const useStyles = createStyles(({ colors }) => ({
         bottom: spacing.xs,
         pointerEvents: 'box-none',
     },
-    count: { alignSelf: 'center' },
-    circle: {
+    labeled: { paddingLeft: spacing.lg, paddingRight: spacing.sm },
+    button: {
         alignSelf: 'flex-end',
+        flexDirection: 'row',
         alignItems: 'center',
         justifyContent: 'center',
-        width: sizes.touchTarget,
-        height: sizes.touchTarget,
+        gap: spacing.xs,
+        minWidth: sizes.touchTarget,
+        minHeight: sizes.touchTarget,
         borderWidth: 1,
         borderColor: colors.outline,
         borderRadius: radius.full,

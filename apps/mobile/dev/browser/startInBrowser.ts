@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import { createApp } from '@/App';
 import { createBrowserAdapters } from '@/dev/browser/browserAdapters';
 import { mountDevPanel } from '@/dev/browser/devPanel';
+import { enableListAnchoring } from '@/dev/browser/listAnchoring';
 import { subscribeToWindowEvent } from '@/dev/browser/windowEvents';
 import { listTestLogins, signInAs } from '@/dev/testLogins';
 import { navigationRef } from '@/navigation/routes';
@@ -32,6 +33,7 @@ function mountApp(adapters: Adapters): void {
         'beforeend',
         '<style>input, textarea { outline: none } textarea { field-sizing: content }</style>'
     );
+    enableListAnchoring();
     // Lets a browser test open a screen directly.
     Object.assign(window, { navigationRef });
     subscribeToWindowEvent(

@@ -1,0 +1,422 @@
+import { focusManager } from '@tanstack/react-query';
+import {
+    act,
+    fireEvent,
+    screen,
+    userEvent,
+} from '@testing-library/react-native';
+
+import {
+    getBubble,
+    layOutList,
+    openChat,
+    renderChat,
+    selectMenuAction,
+    settle,
+} from '@/tests/support/chat';
+import {
+    type FakeRequest,
+    type FakeServer,
+    NETWORK_ERROR,
+    NO_ANSWER,
+} from '@/tests/support/fakeServer';
+import { BOARD_ID, createLeaderboard, TODAY } from '@/tests/support/fixtures';
+import {
+    createHiddenMessage,
+    createMessage,
+    createMessagePage,
+} from '@/tests/support/messages';
+import {
+    advanceTime,
+    getCurrentRoute,
+    pressButton,
+    renderApp,
+} from '@/tests/support/renderApp';
+
+describe('states', () => {
+    it('shows a skeleton while loading', async () => {
+        await renderChat([], { listMessages: NO_ANSWER });
+
+        expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+    });
+
+    it('invites the first message', async () => {
+        await renderChat([]);
+
+        expect(screen.getByText('No messages yet')).toBeOnTheScreen();
+    });
+
+    it('loads on Retry after an error', async () => {
+        const { server } = await renderChat([], {
+            listMessages: NETWORK_ERROR,
+        });
+        await screen.findByText('That didn’t load');
+        server.answers.listMessages = createMessagePage([createMessage(1)]);
+
+        await pressButton('Retry');
+        await layOutList();
+
+        expect(screen.getByText('Message 1')).toBeOnTheScreen();
+    });
+
+    it('says that a chat which was never loaded needs a connection', async () => {
+        const { phone } = await renderApp();
+        await phone.setOnline(false);
+
+        await openChat();
+
+        expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
+    });
+
+    it('reads offline after a restart', async () => {
+        const { phone, restartApp } = await renderChat([createMessage(1)]);
+        await phone.setOnline(false);
+
+        await restartApp();
+        await openChat();
+        await layOutList();
+
+        expect(screen.getByText('Message 1')).toBeOnTheScreen();
+        expect(
+            screen.getByText('Offline – showing saved data.')
+        ).toBeOnTheScreen();
+    });
+
+    it('offers Retry when earlier messages fail to load', async () => {
+        let olderPage: object = NETWORK_ERROR;
+        await renderChat([createMessage(2)], {
+            listMessages: ({ params }: FakeRequest) =>
+                params.cursor
+                    ? olderPage
+                    : createMessagePage([createMessage(2)], '2'),
+        });
+        await screen.findByText('Earlier messages didn’t load.');
+        olderPage = createMessagePage([createMessage(1)]);
+
+        await pressButton('Retry');
+
+        expect(await screen.findByText('Message 1')).toBeOnTheScreen();
+    });
+});
+
+describe('messages', () => {
+    it('shows a mention in bold', async () => {
+        const mentions = [{ userId: 'sam', start: 3, length: 4 }];
+        await renderChat([createMessage(1, { text: 'Hi @Sam', mentions })]);
+
+        expect(screen.getByText('@Sam')).toHaveStyle({
+            fontFamily: 'Inter_600SemiBold',
+        });
+    });
+
+    it('underlines a link and opens it', async () => {
+        const { phone } = await renderChat([
+            createMessage(1, { text: 'See example.com' }),
+        ]);
+        const link = screen.getByText('example.com');
+
+        await userEvent.press(link);
+
+        expect(link).toHaveStyle({ textDecorationLine: 'underline' });
+        expect(phone.adapters.links.openUrl).toHaveBeenCalledWith(
+            'https://example.com'
+        );
+    });
+
+    it('enlarges a message of only emoji', async () => {
+        await renderChat([createMessage(1, { text: '🎉' })]);
+
+        expect(screen.getByText('🎉')).toHaveStyle({ fontSize: 44 });
+    });
+
+    it('opens the sender’s stats from the avatar', async () => {
+        await renderChat([createMessage(1)], { getMemberStats: NO_ANSWER });
+
+        await pressButton('Maya’s stats');
+
+        expect(getCurrentRoute()).toMatchObject({
+            name: 'MemberStats',
+            params: { boardId: BOARD_ID, userId: 'maya' },
+        });
+    });
+});
+
+describe('hidden messages', () => {
+    it('reveals the day with one tap on Peek', async () => {
+        const messages = [createHiddenMessage(1)];
+        const { server } = await renderChat(messages, {
+            createPeek: () => void (messages[0] = createMessage(1)),
+        });
+        expect(screen.getByText('Hidden until you play')).toBeOnTheScreen();
+
+        await pressButton('Peek');
+
+        expect(await screen.findByText('Message 1')).toBeOnTheScreen();
+        expect(server.getRequests('createPeek')[0].body).toEqual({
+            puzzleDay: 2031,
+        });
+    });
+
+    it('reports a failed Peek', async () => {
+        await renderChat([createHiddenMessage(1)], {
+            createPeek: NETWORK_ERROR,
+        });
+
+        await pressButton('Peek');
+
+        expect(await screen.findByText('Couldn’t peek.')).toBeOnTheScreen();
+    });
+
+    it('counts them on the card, whose Play opens the game', async () => {
+        const { phone } = await renderChat([
+            createHiddenMessage(1),
+            createHiddenMessage(2),
+        ]);
+
+        await pressButton('Play Wordle');
+
+        expect(
+            screen.getByText('Post a score to see 2 messages')
+        ).toBeOnTheScreen();
+        expect(phone.adapters.links.openUrl).toHaveBeenCalledWith(
+            expect.stringContaining('wordle')
+        );
+    });
+
+    it('offers no Play for tomorrow’s messages once today is played', async () => {
+        await renderChat([createHiddenMessage(1, { puzzleDay: TODAY + 1 })], {
+            getLeaderboard: createLeaderboard({ hasPlayedToday: true }),
+        });
+
+        expect(screen.getByText('Hidden until you play')).toBeOnTheScreen();
+        expect(screen.queryByText('No spoilers')).toBeNull();
+    });
+
+    it('reveals them when a score is posted', async () => {
+        const messages = [createHiddenMessage(1)];
+        const { server } = await renderChat(messages);
+        messages[0] = createMessage(1);
+
+        await server.emit('board:changed', {
+            boardId: BOARD_ID,
+            change: 'visibility',
+        });
+
+        expect(await screen.findByText('Message 1')).toBeOnTheScreen();
+        expect(screen.queryByText('No spoilers')).toBeNull();
+    });
+
+    it('peeks at an earlier day from the sheet that names it', async () => {
+        const { server } = await renderChat(
+            [1, 2].map((sequence) =>
+                createHiddenMessage(sequence, { puzzleDay: TODAY - 1 })
+            )
+        );
+
+        await pressButton('2 hidden messages');
+        expect(screen.getByText('Saturday, Jan 9')).toBeOnTheScreen();
+        await pressButton('Peek');
+        await settle();
+
+        expect(server.getRequests('createPeek')[0].body).toEqual({
+            puzzleDay: 2030,
+        });
+    });
+});
+
+describe('menu', () => {
+    function listActionLabels(text: string) {
+        return getBubble(text).props.accessibilityActions.flatMap(
+            ({ label }: { label?: string }) => label ?? []
+        );
+    }
+
+    it('gives screen readers Edit and Delete on own messages, Report on others', async () => {
+        await renderChat([
+            createMessage(1),
+            createMessage(2, { userId: 'alex' }),
+        ]);
+
+        expect(listActionLabels('Message 1').slice(0, 3)).toEqual([
+            'Copy',
+            'Report',
+            'React with ❤️',
+        ]);
+        expect(listActionLabels('Message 2').slice(0, 4)).toEqual([
+            'Edit',
+            'Copy',
+            'Delete',
+            'React with ❤️',
+        ]);
+    });
+
+    it('copies through the accessibility action', async () => {
+        const { phone } = await renderChat([createMessage(1)]);
+
+        fireEvent(getBubble('Message 1'), 'accessibilityAction', {
+            nativeEvent: { actionName: 'Copy' },
+        });
+
+        await screen.findByText('Message copied');
+        expect(phone.state.clipboardText).toBe('Message 1');
+    });
+
+    it('shows a reaction before the server answers', async () => {
+        await renderChat([createMessage(1)], { setReaction: NO_ANSWER });
+
+        await selectMenuAction('Message 1', 'React with 🔥');
+
+        expect(
+            screen.getByLabelText('🔥, 1 reaction, including yours')
+        ).toBeOnTheScreen();
+    });
+
+    it('opens Report for the message', async () => {
+        await renderChat([createMessage(1)]);
+
+        await selectMenuAction('Message 1', 'Report');
+
+        expect(getCurrentRoute()).toMatchObject({
+            name: 'Report',
+            params: {
+                boardId: BOARD_ID,
+                userId: 'maya',
+                messageId: 'message-1',
+            },
+        });
+    });
+
+    it('deletes an own message after a confirmation', async () => {
+        const { server } = await renderChat([
+            createMessage(1, { userId: 'alex' }),
+        ]);
+
+        await selectMenuAction('Message 1', 'Delete');
+        await pressButton('Delete message');
+
+        expect(await screen.findByText('No messages yet')).toBeOnTheScreen();
+        expect(server.getRequests('deleteMessage')[0].params.id).toBe(
+            'message-1'
+        );
+    });
+
+    it('keeps a message whose deletion failed', async () => {
+        await renderChat([createMessage(1, { userId: 'alex' })], {
+            deleteMessage: NETWORK_ERROR,
+        });
+
+        await selectMenuAction('Message 1', 'Delete');
+        await pressButton('Delete message');
+
+        await screen.findByText('Couldn’t delete your message.');
+        expect(getBubble('Message 1')).toBeOnTheScreen();
+    });
+});
+
+describe('events', () => {
+    it('applies new, edited and deleted messages', async () => {
+        const { server } = await renderChat([
+            createMessage(1),
+            createMessage(2),
+        ]);
+
+        await server.emit('message:new', createMessage(3));
+        await server.emit(
+            'message:edited',
+            createMessage(1, {
+                text: 'Changed',
+                editedAt: '2027-01-10T12:01:00Z',
+            })
+        );
+        await server.emit('message:deleted', createMessage(2));
+        await settle();
+
+        expect(screen.getByText('Message 3')).toBeOnTheScreen();
+        expect(screen.getByText('Changed')).toBeOnTheScreen();
+        expect(screen.getByText('edited')).toBeOnTheScreen();
+        expect(screen.queryByText('Message 2')).toBeNull();
+    });
+
+    it('catches up on a message sent before a rejoin is acknowledged', async () => {
+        const messages = [createMessage(1)];
+        const { server, phone } = await renderChat(messages);
+        let acknowledgeJoin = () => {};
+        server.answers['board:join'] = new Promise<void>((resolve) => {
+            acknowledgeJoin = resolve;
+        });
+        await phone.setOnline(false);
+        await phone.setOnline(true);
+        await settle();
+
+        messages.push(createMessage(2));
+        acknowledgeJoin();
+
+        expect(await screen.findByText('Message 2')).toBeOnTheScreen();
+    });
+
+    it('keeps the oldest loaded message when new ones have filled the first page', async () => {
+        const messages = [createMessage(1)];
+        const { server } = await renderChat(messages);
+        await server.emit('message:new', createMessage(2));
+        const pages = [createMessagePage([createMessage(2)], '2'), NO_ANSWER];
+        server.answers.listMessages = ({ params }: FakeRequest) =>
+            pages[params.cursor ? 1 : 0];
+
+        await server.emit('board:changed', {
+            boardId: BOARD_ID,
+            change: 'visibility',
+        });
+        await settle();
+
+        expect(screen.getByText('Message 1')).toBeOnTheScreen();
+    });
+});
+
+describe('read position', () => {
+    function listSequences(server: FakeServer) {
+        return server
+            .getRequests('updateReadPosition')
+            .map(({ body }) => body.sequence);
+    }
+
+    it('advances on opening and with each new message', async () => {
+        const { server } = await renderChat([createMessage(1)]);
+
+        await server.emit('message:new', createMessage(2));
+        await advanceTime(0);
+
+        expect(
+            server.getRequests('updateReadPosition').map(({ body }) => body)
+        ).toEqual([
+            { channel: 'messages', sequence: 1 },
+            { channel: 'messages', sequence: 2 },
+        ]);
+    });
+
+    it('stays while another screen covers the chat', async () => {
+        const { server } = await renderChat([createMessage(1)], {
+            getMemberStats: NO_ANSWER,
+        });
+        await pressButton('Maya’s stats');
+
+        await server.emit('message:new', createMessage(2));
+        await settle();
+
+        expect(listSequences(server)).toEqual([1]);
+    });
+
+    it('waits in the background until the app returns', async () => {
+        const messages = [createMessage(1)];
+        const { server } = await renderChat(messages);
+        await act(async () => focusManager.setFocused(false));
+        messages.push(createMessage(2));
+        await server.emit('message:new', messages[1]);
+        await settle();
+        expect(listSequences(server)).toEqual([1]);
+
+        await act(async () => focusManager.setFocused(true));
+        await settle();
+
+        expect(listSequences(server)).toEqual([1, 2]);
+    });
+});
