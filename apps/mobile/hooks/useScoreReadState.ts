@@ -1,18 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
-import { focusManager } from '@tanstack/react-query';
-import { useEffect, useRef, useSyncExternalStore } from 'react';
+import { useEffect, useRef } from 'react';
 
 import {
     useCreateReadMarks,
     useUpdateReadPosition,
 } from '@/api/calls/readHooks';
 import type { Leaderboard } from '@/api/types';
+import { useIsInForeground } from '@/hooks/useIsInForeground';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useUser } from '@/hooks/useUser';
-
-function subscribeToForeground(onChange: () => void): () => void {
-    return focusManager.subscribe(onChange);
-}
 
 /**
  * Reports the board's scores as read while the user can see them. Each write
@@ -26,9 +22,7 @@ export function useScoreReadState(
     const { id: viewerId } = useUser();
     const isFocused = useIsFocused();
     const isOnline = useIsOnline();
-    const isInForeground = useSyncExternalStore(subscribeToForeground, () =>
-        focusManager.isFocused()
-    );
+    const isInForeground = useIsInForeground();
     const isActive = isFocused && isInForeground && isOnline;
     const { mutate: updateReadPosition } = useUpdateReadPosition(boardId);
     const { mutate: createReadMarks } = useCreateReadMarks();

@@ -12,6 +12,7 @@ import {
 } from '@/api/boardRemovals';
 import { useServices } from '@/api/services';
 import { navigationRef } from '@/navigation/routes';
+import { setDraft, setMessageEdit } from '@/stores/draftsStore';
 import {
     removePendingPost,
     usePendingPostsStore,
@@ -38,7 +39,9 @@ function closeBoardScreens(boardId: string): boolean {
     return true;
 }
 
-function discardPendingMessages(boardId: string): void {
+function discardUnsentMessages(boardId: string): void {
+    setDraft(boardId, undefined);
+    setMessageEdit(boardId, undefined);
     for (const post of usePendingPostsStore.getState().posts) {
         if (post.kind === 'message' && post.boardId === boardId) {
             removePendingPost(post.id);
@@ -55,7 +58,7 @@ function handleRemoval(
         findCachedLeaderboard(queryClient, boardId);
     const wasOpen = closeBoardScreens(boardId);
     removeCachedBoard(queryClient, boardId);
-    discardPendingMessages(boardId);
+    discardUnsentMessages(boardId);
     // A repeated report of the same removal finds neither, and stays silent.
     if (board || wasOpen) {
         const boardName = board ? `“${board.name}”` : 'that leaderboard';

@@ -8,6 +8,8 @@ import { sizes, spacing } from '@/theme';
 
 /** A native header does not constrain a custom title; two buttons a side fit. */
 const RESERVED_WIDTH = 2 * (2 * sizes.touchTarget + spacing.sm);
+/** A narrower phone would truncate the member count. */
+const MIN_WIDTH_FOR_COUNT = 360;
 /** The native header's height is fixed. */
 const MAX_FONT_SCALE = 1.1;
 
@@ -39,7 +41,7 @@ export function BoardHeaderTitle({ board }: BoardHeaderTitleProps): ReactNode {
                 maxFontSizeMultiplier={MAX_FONT_SCALE}
                 isCentered
             >
-                {board.memberCount === undefined
+                {board.memberCount === undefined || width < MIN_WIDTH_FOR_COUNT
                     ? gameName
                     : `${gameName} · ${formatCount(board.memberCount, 'member')}`}
             </Text>

@@ -45,7 +45,7 @@ export function MemberRow({
                         />
                     ) : (
                         <IconButton
-                            icon="account-remove-outline"
+                            icon="minus-circle-outline"
                             label={`Remove ${member.name}`}
                             color="secondaryText"
                             onPress={onRemove}

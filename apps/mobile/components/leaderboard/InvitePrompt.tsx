@@ -16,7 +16,7 @@ export function InvitePrompt({
             <Heading
                 variant="title"
                 title="It’s just you so far"
-                description="Medals are more fun with somebody to beat."
+                description="A medal needs somebody to beat."
             />
             <Button
                 label="Invite friends"

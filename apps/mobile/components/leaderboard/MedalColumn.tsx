@@ -14,7 +14,7 @@ import {
     MEDALS,
     type MedalSlot,
 } from '@/lib/standings';
-import { createStyles, palette, radius, spacing } from '@/theme';
+import { applyOpacity, createStyles, palette, radius, spacing } from '@/theme';
 
 const GOLD_RING_SIZE = 86;
 const RING_SIZE = 68;
@@ -152,7 +152,7 @@ const useStyles = createStyles(({ colors }) => ({
     emptyRing: {
         borderWidth: 2,
         borderStyle: 'dashed',
-        backgroundColor: colors.hairline,
+        backgroundColor: applyOpacity(colors.card, 0.6),
     },
     badge: { marginTop: -RANK_BADGE_SIZE / 2 },
     nameLine: {

@@ -52,12 +52,12 @@ export function PodiumStep({
                 />
                 <Text
                     variant="calloutStrong"
-                    numberOfLines={1}
+                    numberOfLines={members.length === 2 ? 2 : 1}
                     maxFontSizeMultiplier={MAX_FONT_SCALE}
                     isCentered
                     style={styles.name}
                 >
-                    {members.length > 1 ? `${members.length} tied` : names}
+                    {members.length > 2 ? `${members.length} tied` : names}
                 </Text>
             </Touchable>
             <Touchable

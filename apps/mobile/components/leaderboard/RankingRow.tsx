@@ -7,7 +7,7 @@ import { RankBadge } from '@/components/leaderboard/RankBadge';
 import type { ScoreSelection } from '@/components/leaderboard/ScoreSheet';
 import { StreakLabel } from '@/components/leaderboard/StreakLabel';
 import { Avatar } from '@/components/profile/Avatar';
-import { ReactionChips } from '@/components/reactions/ReactionChips';
+import { ReactionSummary } from '@/components/reactions/ReactionChips';
 import { ScoreDrawing } from '@/components/scores/ScoreDrawing';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -95,7 +95,10 @@ function RankingRowView(props: RankingRowProps): ReactNode {
                         Late
                     </Text>
                 )}
-                <ReactionChips reactions={score.reactions} userId={viewerId} />
+                <ReactionSummary
+                    reactions={score.reactions}
+                    userId={viewerId}
+                />
             </View>
             {isSingleLine && drawing}
             <Text

@@ -186,7 +186,7 @@ const useStyles = createStyles(({ colors }) => ({
     },
     labels: { flex: 1 },
     nameLine: { flexDirection: 'row', alignItems: 'center' },
-    name: { flexShrink: 1 },
+    name: { flexShrink: 1, minWidth: 0 },
     rawText: {
         padding: spacing.lg,
         borderRadius: radius.medium,

@@ -5,28 +5,28 @@ import { View } from 'react-native';
 import type { Reaction } from '@/api/types';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { groupReactions } from '@/lib/reactions';
+import { findUserReaction, groupReactions } from '@/lib/reactions';
 import { formatCount } from '@/lib/text';
 import { createStyles, radius, sizes, spacing } from '@/theme';
 
+const MAX_SUMMARY_EMOJI_COUNT = 3;
 const CHIP_HEIGHT = 24;
 const VERTICAL_HIT_SLOP = (sizes.touchTarget - CHIP_HEIGHT) / 2;
 const HIT_SLOP = { top: VERTICAL_HIT_SLOP, bottom: VERTICAL_HIT_SLOP };
 
-interface ReactionChipsProps {
+interface ReactionsProps {
     /** The reactions to one score or message. */
     reactions: Reaction[];
     /** The viewer, whose own reaction is outlined. */
     userId: string;
-    /** Omit inside a control, whose label then has to name the reactions. */
-    onPress?: (emoji: ReactionEmoji) => void;
 }
 
+/** One button per emoji. */
 export function ReactionChips({
     reactions,
     userId,
     onPress,
-}: ReactionChipsProps): ReactNode {
+}: ReactionsProps & { onPress: (emoji: ReactionEmoji) => void }): ReactNode {
     const styles = useStyles();
     if (reactions.length === 0) {
         return null;
@@ -35,28 +35,46 @@ export function ReactionChips({
         <View style={styles.chips}>
             {groupReactions(reactions).map(({ emoji, userIds }) => {
                 const isOwn = userIds.includes(userId);
-                const style = [styles.chip, isOwn && styles.own];
-                const label = (
-                    <Text variant="captionStrong" isTabular>
-                        {emoji} {userIds.length}
-                    </Text>
-                );
-                return onPress ? (
+                return (
                     <Touchable
                         key={emoji}
                         aria-label={`${emoji}, ${formatCount(userIds.length, 'reaction')}${isOwn ? ', including yours' : ''}`}
                         hitSlop={HIT_SLOP}
                         onPress={() => onPress(emoji)}
-                        style={style}
+                        style={[styles.chip, isOwn && styles.own]}
                     >
-                        {label}
+                        <Text variant="captionStrong" isTabular>
+                            {emoji} {userIds.length}
+                        </Text>
                     </Touchable>
-                ) : (
-                    <View key={emoji} style={style}>
-                        {label}
-                    </View>
                 );
             })}
+        </View>
+    );
+}
+
+/** One chip with the most used emojis and the total, for a row with little room. */
+export function ReactionSummary({
+    reactions,
+    userId,
+}: ReactionsProps): ReactNode {
+    const styles = useStyles();
+    if (reactions.length === 0) {
+        return null;
+    }
+    const emojis = groupReactions(reactions)
+        .slice(0, MAX_SUMMARY_EMOJI_COUNT)
+        .map(({ emoji }) => emoji);
+    return (
+        <View
+            style={[
+                styles.chip,
+                findUserReaction(reactions, userId) && styles.own,
+            ]}
+        >
+            <Text variant="captionStrong" isTabular>
+                {emojis.join('')} {reactions.length}
+            </Text>
         </View>
     );
 }
