@@ -122,7 +122,7 @@ test('a wrong character is corrected without retyping the rest', async ({
 
     await phone.page.getByTestId('code-cell-1').click();
     await phone.page.keyboard.press('Backspace');
-    await phone.page.keyboard.type(code[1]!);
+    await phone.page.keyboard.type(code[1]);
 
     await phone.expectText('Join Family');
 });

@@ -159,6 +159,15 @@ test('Join at its limits', async ({ createAccount, openPhone }) => {
     await phone.expectText('Too many tries');
     await phone.capture('join-too-many-tries');
 
+    await stubApi(phone, invitePath, {}, 502);
+    await enterCode(phone, 'kqtm4804');
+    await phone.expectText('Can’t reach Daymedal');
+    await phone.capture('join-unreachable');
+
+    await enterCode(phone, '4827kqtm');
+    await phone.expectText('A code is four letters, then four digits.');
+    await phone.capture('join-malformed');
+
     await stubApi(phone, invitePath);
     await enterCode(phone, 'kqtm4803');
     await expect(phone.page.getByLabel('Loading').last()).toBeVisible();

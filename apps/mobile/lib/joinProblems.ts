@@ -38,7 +38,7 @@ export const JOIN_PROBLEMS = {
     },
     boardLimitReached: {
         title: `You’re on ${MAX_BOARDS_PER_USER} leaderboards`,
-        description: 'That’s the most there can be. Leave one to join this.',
+        description: 'That’s the limit. Leave one to join another.',
     },
     tooManyInviteLookups: {
         title: 'Too many tries',

@@ -24,8 +24,10 @@ function getLabels({
         return ['Were you invited?', 'Paste the invite link you copied.'];
     }
     if (isNotFound) {
-        const { title, description } = JOIN_PROBLEMS.inviteNotFound;
-        return [title, `${code}: ${description}`];
+        return [
+            JOIN_PROBLEMS.inviteNotFound.title,
+            `Check ${code} with the friend who sent it.`,
+        ];
     }
     if (!preview) {
         return [

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import {
     type Answers,
@@ -110,6 +110,16 @@ describe('New leaderboard', () => {
             await screen.findByText('Discard this leaderboard?')
         ).toBeOnTheScreen();
         expect(getCurrentRoute().name).toBe('NewBoard');
+    });
+
+    it('closes once discarding is confirmed', async () => {
+        await renderNewBoard();
+        await enterName('Family');
+        await pressButton('Close');
+
+        await pressButton('Discard');
+
+        await waitFor(() => expect(getCurrentRoute().name).toBe('Home'));
     });
 });
 
