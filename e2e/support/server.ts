@@ -16,7 +16,7 @@ async function findFreePort() {
 }
 
 /** Starts the real server through its dev entry, on an empty database. */
-export async function startServer() {
+export async function startServer(publicUrl?: string) {
     const port = await findFreePort();
     const url = `http://127.0.0.1:${port}`;
     const databaseName = `daymedal_e2e_${randomUUID().slice(0, 8)}`;
@@ -25,7 +25,7 @@ export async function startServer() {
         env: {
             ...process.env,
             PORT: String(port),
-            PUBLIC_URL: `http://localhost:${port}`,
+            PUBLIC_URL: publicUrl ?? `http://localhost:${port}`,
             DEV_DATABASE_NAME: databaseName,
             DEV_DEMO_DATA: 'off',
         },

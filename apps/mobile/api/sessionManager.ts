@@ -26,6 +26,7 @@ export function createSessionManager(
     persister: Persister
 ): SessionManager {
     let isEnding = false;
+    let isExpiryDeferred = false;
 
     async function clearTokenAndCaches(): Promise<void> {
         useTokenStore.setState({ token: null });
@@ -47,6 +48,15 @@ export function createSessionManager(
         await clearTokenAndCaches();
     }
 
+    function expire(): void {
+        // The server can close the socket before it answers a deletion.
+        isExpiryDeferred = isEnding;
+        if (!isEnding && useTokenStore.getState().token !== null) {
+            void clearTokenAndCaches();
+            showToast('You’ve been signed out. Sign in to continue.');
+        }
+    }
+
     return {
         async restore() {
             // The iOS keychain survives uninstalling; the stored user does not.
@@ -65,13 +75,7 @@ export function createSessionManager(
             setUser(user);
             useTokenStore.setState({ token });
         },
-        expire() {
-            // The server closes the socket before it answers a deletion.
-            if (!isEnding && useTokenStore.getState().token !== null) {
-                void clearTokenAndCaches();
-                showToast('You’ve been signed out. Sign in to continue.');
-            }
-        },
+        expire,
         end,
         async endAfter(request) {
             isEnding = true;
@@ -80,6 +84,9 @@ export function createSessionManager(
                 await end();
             } finally {
                 isEnding = false;
+                if (isExpiryDeferred) {
+                    expire();
+                }
             }
         },
     };

@@ -2,7 +2,7 @@ import {
     type NavigationAction,
     usePreventRemove,
 } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import { NameField } from '@/components/profile/NameField';
 import { Button } from '@/components/ui/Button';
@@ -16,12 +16,20 @@ import type { ScreenProps } from '@/navigation/routes';
 export function EditNameScreen({
     navigation,
 }: ScreenProps<'EditName'>): ReactNode {
-    const form = useNameForm(() => navigation.goBack());
+    const [isSaved, setIsSaved] = useState(false);
+    const form = useNameForm(() => setIsSaved(true));
     const discardSheet = useSheet<NavigationAction>();
 
-    usePreventRemove(form.hasChanges && !form.isSaving, ({ data }) =>
+    usePreventRemove(form.hasChanges && !isSaved, ({ data }) =>
         discardSheet.open(data.action)
     );
+
+    // In an effect, so that the guard above is off before the screen closes.
+    useEffect(() => {
+        if (isSaved) {
+            navigation.goBack();
+        }
+    }, [isSaved, navigation]);
 
     return (
         <Screen

@@ -14,6 +14,9 @@ jest.mock(
     'react-native-safe-area-context',
     () => require('react-native-safe-area-context/jest/mock').default
 );
+jest.mock('react-native-drawer-layout', () =>
+    require('@/tests/support/fakeDrawerLayout')
+);
 jest.mock('expo-crypto', () => ({
     randomUUID: require('node:crypto').randomUUID,
 }));
