@@ -7,8 +7,19 @@ interface ToastOptions {
     action?: { label: string; onClick: () => void };
 }
 
+/** A toast with an action stays long enough to be read and reached. */
+const ACTION_TOAST_DURATION_MS = 8000;
+
+function addDuration(
+    options?: ToastOptions
+): ToastOptions & { duration?: number } {
+    return options?.action
+        ? { ...options, duration: ACTION_TOAST_DURATION_MS }
+        : { ...options };
+}
+
 export function showToast(message: string, options?: ToastOptions): void {
-    toast.info(message, options);
+    toast.info(message, addDuration(options));
 }
 
 export function showSuccessToast(
@@ -16,12 +27,12 @@ export function showSuccessToast(
     options?: ToastOptions
 ): void {
     playHaptic('success');
-    toast.success(message, options);
+    toast.success(message, addDuration(options));
 }
 
 export function showErrorToast(message: string, options?: ToastOptions): void {
     playHaptic('error');
-    toast.error(message, options);
+    toast.error(message, addDuration(options));
 }
 
 export function showStorageErrorToast(): void {

@@ -4,8 +4,10 @@ import { queryKeys } from '@/api/queryKeys';
 import { watchScore } from '@/api/queue/scoreWatchers';
 import { useQueueWorker } from '@/api/queue/useQueueWorker';
 import { useServices } from '@/api/services';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import type { ScoreOutcome } from '@/lib/scoreStatus';
 import { showScoreToast } from '@/navigation/scoreToasts';
+import { usePendingInviteStore } from '@/stores/pendingInviteStore';
 import { addPendingPosts, type PendingScore } from '@/stores/pendingPostsStore';
 import {
     removeSharedScores,
@@ -17,6 +19,9 @@ import { showStorageErrorToast } from '@/toast';
 export function usePostQueue(): void {
     const { queryClient } = useServices();
     const sharedScores = useSharedScoresStore((state) => state.scores);
+    const hasPendingInvite = usePendingInviteStore(({ code }) => code !== null);
+    // A score shared before sign-in belongs on the invite's board too.
+    const isJoining = useIsOnline() && hasPendingInvite;
 
     function showOutcome(post: PendingScore, outcome: ScoreOutcome): void {
         showScoreToast(
@@ -45,8 +50,8 @@ export function usePostQueue(): void {
     });
 
     useEffect(() => {
-        if (sharedScores.length > 0) {
+        if (sharedScores.length > 0 && !isJoining) {
             queueSharedScores(sharedScores).catch(showStorageErrorToast);
         }
-    }, [sharedScores]);
+    }, [sharedScores, isJoining]);
 }

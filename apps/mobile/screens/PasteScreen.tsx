@@ -53,7 +53,7 @@ function PastedText({
                 <StatusView
                     icon="key-variant"
                     title="That’s an invite"
-                    description="You copied an invite to a leaderboard, not a score."
+                    description="It isn’t a score, but you can use it to join your friends’ leaderboard."
                 />
             </Screen>
         );

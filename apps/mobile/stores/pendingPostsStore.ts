@@ -52,22 +52,29 @@ export async function addPendingPosts(newPosts: PendingPost[]): Promise<void> {
     }
 }
 
+/** If the write fails, the next launch only repeats an idempotent request. */
+function updatePosts(update: (posts: PendingPost[]) => PendingPost[]): void {
+    void Promise.allSettled([
+        usePendingPostsStore.setState(({ posts }) => ({
+            posts: update(posts),
+        })),
+    ]);
+}
+
 export function setPendingPostState(
     id: string,
     state: PendingPost['state'],
     errorMessage?: string
 ): void {
-    usePendingPostsStore.setState(({ posts }) => ({
-        posts: posts.map((post) =>
+    updatePosts((posts) =>
+        posts.map((post) =>
             post.id === id ? { ...post, state, errorMessage } : post
-        ),
-    }));
+        )
+    );
 }
 
 export function removePendingPost(id: string): void {
-    usePendingPostsStore.setState(({ posts }) => ({
-        posts: posts.filter((post) => post.id !== id),
-    }));
+    updatePosts((posts) => posts.filter((post) => post.id !== id));
 }
 
 export function retryPendingPost(id: string): void {

@@ -14,12 +14,9 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { formatPuzzleLabel, type PastedScore } from '@/lib/scoreStatus';
 
 function getBoardsTitle({ status, boards }: PastedScore): string {
-    if (status.kind === 'posted' && status.score.placements.length > 0) {
-        return 'Your rank';
-    }
-    const isOnServer =
-        status.kind === 'posted' || status.kind === 'alreadyPosted';
-    return isOnServer || boards?.length === 0 ? 'Leaderboards' : 'Posts to';
+    return status.kind === 'alreadyPosted' || boards?.length === 0
+        ? 'Leaderboards'
+        : 'Posts to';
 }
 
 /** The preview and the confirmation of a paste with one result. */
@@ -29,9 +26,13 @@ export function SingleScore({
 }: ScoreActions & { entry: PastedScore }): ReactNode {
     const { gameId, rawText, createdAt, status } = entry;
     const notice = getScoreNotice(entry, useIsOnline());
+    const isPosted = status.kind === 'posted';
+    const boardRows = <ScoreBoardRows entry={entry} {...actions} />;
     return (
         <>
             {notice && <Notice {...notice} />}
+            {/* The ranks come first, so that a small phone shows them unscrolled. */}
+            {isPosted && boardRows}
             <GameHeaderCard
                 gameId={gameId}
                 title={getGame(gameId).name}
@@ -42,12 +43,12 @@ export function SingleScore({
                     rawText={rawText}
                     postedAt={createdAt}
                     size="large"
-                    isAnimated={status.kind === 'posted'}
+                    isAnimated={isPosted}
                 />
             </GameHeaderCard>
-            <Section title={getBoardsTitle(entry)}>
-                <ScoreBoardRows entry={entry} {...actions} />
-            </Section>
+            {!isPosted && (
+                <Section title={getBoardsTitle(entry)}>{boardRows}</Section>
+            )}
         </>
     );
 }

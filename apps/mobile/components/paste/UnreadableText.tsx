@@ -100,7 +100,7 @@ export function UnreadableText({
             }
             description={
                 isShared
-                    ? 'Some games share only a link. Copy the result instead.'
+                    ? 'Some games share only a link. Copy the result in the game instead.'
                     : undefined
             }
         >

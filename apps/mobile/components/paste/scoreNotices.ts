@@ -1,5 +1,4 @@
 import type { NoticeProps } from '@/components/paste/Notice';
-import { getGameNoun } from '@/lib/scores';
 import {
     ALREADY_POSTED_MESSAGE,
     describeWaiting,
@@ -31,7 +30,7 @@ export function getScoreNotice(
     entry: PastedScore,
     isOnline: boolean
 ): NoticeProps | null {
-    const { status, gameId } = entry;
+    const { status } = entry;
     switch (status.kind) {
         case 'ready':
         case 'posting':
@@ -54,7 +53,7 @@ export function getScoreNotice(
             return {
                 icon: 'check-all',
                 title: ALREADY_POSTED_MESSAGE,
-                description: `Your first ${getGameNoun(gameId)} score for this puzzle counts.`,
+                description: 'Your first score for this puzzle counts.',
             };
         case 'waiting':
             return {

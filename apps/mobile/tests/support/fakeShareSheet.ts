@@ -4,15 +4,13 @@ import { useEffect } from 'react';
 import type { ShareReceiverProps } from '@/platform/shareReceiver';
 
 export function createFakeShareSheet() {
-    let launchText: string | null = null;
+    const launchTexts: string[] = [];
     let receiveShare: ShareReceiverProps['onShare'] | undefined;
 
     function ShareReceiver({ onShare }: ShareReceiverProps) {
         useEffect(() => {
             receiveShare = onShare;
-            const text = launchText;
-            launchText = null;
-            if (text !== null) {
+            for (const text of launchTexts.splice(0)) {
                 void Promise.resolve(text).then(onShare);
             }
         }, [onShare]);
@@ -24,6 +22,6 @@ export function createFakeShareSheet() {
         /** Shares `text` to the running app. */
         shareText: (text: string) => act(() => receiveShare!(text)),
         /** Makes `text` the share that launches the app. */
-        setLaunchShare: (text: string) => void (launchText = text),
+        setLaunchShare: (text: string) => launchTexts.push(text),
     };
 }
