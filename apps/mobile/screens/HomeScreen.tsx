@@ -80,7 +80,6 @@ export function HomeScreen(): ReactNode {
                 onCreate={openNewBoard}
             />
             <PendingScores />
-            {passkeyOffer && <PasskeyOfferCard {...passkeyOffer} />}
             {!home && (
                 <QueryFallback
                     query={homeQuery}
@@ -88,6 +87,7 @@ export function HomeScreen(): ReactNode {
                 />
             )}
             {isEmpty && <EmptyHome onCreate={openNewBoard} onJoin={openJoin} />}
+            {home && passkeyOffer && <PasskeyOfferCard {...passkeyOffer} />}
             {home && !isEmpty && (
                 <>
                     <UnplayedGames
