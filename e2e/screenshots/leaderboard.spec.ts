@@ -20,7 +20,9 @@ async function createAccounts(
     return accounts;
 }
 
+/** Scrolls at the smallest size, so that `text` is in view at every size. */
 async function scrollTo(phone: Phone, text: string) {
+    await phone.page.setViewportSize({ width: 320, height: 640 });
     await phone.getText(text).evaluate((element) => element.scrollIntoView());
 }
 

@@ -10,7 +10,7 @@ import { formatMemberNames, selectMembers } from '@/lib/standings';
 import { createStyles, radius, spacing } from '@/theme';
 
 const AVATAR_SIZE = 34;
-const TIED_AVATAR_SIZE = 24;
+const TIED_AVATAR_SIZE = 23;
 
 interface DayWinnersProps {
     leaderboard: Leaderboard;
