@@ -79,7 +79,8 @@ export function SwitchRow({
             {...rowProps}
             trailing={
                 <Switch
-                    aria-label={rowProps.title}
+                    // Unlike View, Switch does not translate aria-label.
+                    accessibilityLabel={rowProps.title}
                     value={isOn}
                     onValueChange={onChange}
                     trackColor={{ false: colors.outline, true: colors.primary }}

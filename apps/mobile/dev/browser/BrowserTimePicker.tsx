@@ -21,22 +21,27 @@ export function BrowserTimePicker({
     }
 
     return (
-        <input
-            type="time"
-            aria-label={label}
-            defaultValue={dayjs(value).format('HH:mm')}
-            onChange={(event) => handleChange(event.target.value)}
-            style={{
-                height: sizes.touchTarget - spacing.sm,
-                paddingInline: spacing.sm,
-                border: 0,
-                borderRadius: radius.small,
-                background: colors.fill,
-                color: colors.text,
-                colorScheme: isDark ? 'dark' : 'light',
-                fontFamily: typography.callout.fontFamily,
-                fontSize: typography.callout.fontSize,
-            }}
-        />
+        <>
+            <style>
+                {'::-webkit-calendar-picker-indicator { display: none }'}
+            </style>
+            <input
+                type="time"
+                aria-label={label}
+                defaultValue={dayjs(value).format('HH:mm')}
+                onChange={(event) => handleChange(event.target.value)}
+                style={{
+                    height: sizes.touchTarget - spacing.sm,
+                    paddingInline: spacing.sm,
+                    border: 0,
+                    borderRadius: radius.small,
+                    background: colors.fill,
+                    color: colors.text,
+                    colorScheme: isDark ? 'dark' : 'light',
+                    fontFamily: typography.callout.fontFamily,
+                    fontSize: typography.callout.fontSize,
+                }}
+            />
+        </>
     );
 }

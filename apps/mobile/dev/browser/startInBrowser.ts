@@ -33,6 +33,11 @@ function mountApp(adapters: Adapters): void {
         'beforeend',
         '<style>input, textarea { outline: none } textarea { field-sizing: content }</style>'
     );
+    // react-native-web ignores thumbColor on a switch that is on.
+    document.head.insertAdjacentHTML(
+        'beforeend',
+        '<style>div:has(+ input[role=switch]) { background: #FFF !important }</style>'
+    );
     enableListAnchoring();
     // Lets a browser test open a screen directly.
     Object.assign(window, { navigationRef });
