@@ -147,8 +147,13 @@ test('Chat without messages', async ({ createAccount, openPhone }) => {
     await phone.expectText('That didn’t load');
     await phone.capture('chat-error');
 
-    await phone.page.unrouteAll();
+    await phone.setOffline(true);
     await phone.pressButton('Retry');
+    await phone.expectText('You’re offline');
+    await phone.capture('chat-offline-unloaded');
+
+    await phone.page.unrouteAll();
+    await phone.setOffline(false);
     await phone.expectText('No messages yet');
     await phone.capture('chat-empty');
 });
@@ -168,5 +173,6 @@ test('Chat scrolled back', async ({ createAccount, openPhone }) => {
     await phone.capture('chat-earlier-error');
     await maya.sendMessage(board.id, 'Anyone there?');
     await phone.expectText('1 new message');
+    await phone.expectText('Earlier messages didn’t load.');
     await phone.capture('chat-new-messages');
 });

@@ -93,6 +93,7 @@ export function ChatScreen({
                 {items.length > 0 ? (
                     <MessageList
                         items={items}
+                        openedHiddenDay={hiddenDaySheet.subject}
                         olderMessagesState={chat.olderMessagesState}
                         onLoadOlder={chat.loadOlderMessages}
                         listRef={listRef}

@@ -72,12 +72,17 @@ export function HiddenDayRow({ item }: { item: HiddenDayItem }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    bubble: { paddingVertical: 0, paddingRight: 0 },
+    bubble: {
+        paddingVertical: 0,
+        paddingLeft: spacing.md,
+        paddingRight: 0,
+        gap: spacing.xs + 2,
+    },
     label: { flexShrink: 1 },
     peek: {
         minHeight: sizes.touchTarget,
         justifyContent: 'center',
-        paddingRight: spacing.md + 2,
+        paddingRight: spacing.md,
     },
     dayRow: {
         alignItems: 'center',

@@ -28,6 +28,8 @@ const PREFETCH_THRESHOLD = 1;
 
 interface MessageListProps {
     items: ChatItem[];
+    /** The collapsed puzzle day last opened, whose messages fade in. */
+    openedHiddenDay: number | undefined;
     olderMessagesState: OlderMessagesState;
     onLoadOlder: () => void;
     listRef: RefObject<LegendListRef | null>;
@@ -67,6 +69,7 @@ function useUnseenCount(
 
 export function MessageList({
     items,
+    openedHiddenDay,
     olderMessagesState,
     onLoadOlder,
     listRef,
@@ -98,7 +101,15 @@ export function MessageList({
     function renderItem({ item }: { item: ChatItem }): ReactNode {
         switch (item.type) {
             case 'message':
-                return <MessageRow item={item} swipeOffset={swipeOffset} />;
+                return (
+                    <MessageRow
+                        item={item}
+                        swipeOffset={swipeOffset}
+                        wasCollapsed={
+                            item.message.puzzleDay === openedHiddenDay
+                        }
+                    />
+                );
             case 'hiddenDay':
                 return <HiddenDayRow item={item} />;
             case 'divider':

@@ -31,12 +31,18 @@ const FADE_IN = {
 interface MessageRowProps {
     item: MessageItem;
     swipeOffset: SharedValue<number>;
+    /** The row takes the position of a collapsed day. */
+    wasCollapsed: boolean;
 }
 
-export function MessageRow({ item, swipeOffset }: MessageRowProps): ReactNode {
+export function MessageRow({
+    item,
+    swipeOffset,
+    wasCollapsed,
+}: MessageRowProps): ReactNode {
     const { message, author, isOwn, isClusterStart, isClusterEnd } = item;
     const { openMember } = useChatActions();
-    const [wasHidden] = useState(message.isHidden);
+    const [wasHidden] = useState(message.isHidden || wasCollapsed);
     const bubbleRatio = isOwn ? 1 : INCOMING_SWIPE_RATIO;
     const contentStyle = useAnimatedStyle(() => ({
         transform: [{ translateX: swipeOffset.get() * bubbleRatio }],

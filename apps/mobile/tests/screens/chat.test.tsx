@@ -337,6 +337,23 @@ describe('events', () => {
         expect(screen.queryByText('Message 2')).toBeNull();
     });
 
+    it('counts the messages that arrive while scrolled back', async () => {
+        const { server } = await renderChat(
+            Array.from({ length: 60 }, (_, index) => createMessage(index + 1))
+        );
+        const list = screen.getByTestId('message-list');
+        await userEvent.scrollTo(list, {
+            y: 0,
+            contentSize: { width: 390, height: 3700 },
+            layoutMeasurement: { width: 390, height: 2000 },
+        });
+        await settle();
+
+        await server.emit('message:new', createMessage(61));
+
+        expect(await screen.findByText('1 new message')).toBeOnTheScreen();
+    });
+
     it('catches up on a message sent before a rejoin is acknowledged', async () => {
         const messages = [createMessage(1)];
         const { server, phone } = await renderChat(messages);
