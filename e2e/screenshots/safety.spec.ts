@@ -59,7 +59,7 @@ test('Report', async ({ createAccount, openPhone }) => {
     await details.fill('Posts this every morning. '.repeat(20));
     await phone
         .getText('Use 500 characters or fewer.')
-        .evaluate((element) => element.scrollIntoView());
+        .scrollIntoViewIfNeeded();
     await phone.capture('report-too-long');
 
     await details.fill('Posts this every morning.');

@@ -61,7 +61,7 @@ function BlockedMemberList({ members }: { members: Member[] }): ReactNode {
 export function BlockedMembersScreen(): ReactNode {
     const query = useBlockedUsersQuery();
     return (
-        <Screen hasOfflineBanner>
+        <Screen hasOfflineBanner={query.data !== undefined}>
             {query.data ? (
                 <BlockedMemberList members={query.data} />
             ) : (

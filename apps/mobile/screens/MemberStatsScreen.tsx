@@ -66,7 +66,7 @@ export function MemberStatsScreen({
     const blockedCaption = block.isBlocked ? 'Blocked' : undefined;
     return (
         <Screen
-            hasOfflineBanner
+            hasOfflineBanner={stats !== undefined}
             refreshControl={<RefreshControl {...pullToRefresh} />}
         >
             <MemberSummary

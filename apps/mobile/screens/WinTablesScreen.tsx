@@ -71,8 +71,8 @@ function PeriodWins({
         return (
             <StatusView
                 icon="trophy-outline"
-                title={dateRange}
-                description={`No wins in this ${period}.`}
+                title={`No wins for this ${period}`}
+                description={dateRange}
             >
                 <Button
                     label="See all time"
@@ -119,7 +119,7 @@ export function WinTablesScreen({
 
     return (
         <Screen
-            hasOfflineBanner
+            hasOfflineBanner={tablesQuery.data !== undefined}
             refreshControl={<RefreshControl {...pullToRefresh} />}
         >
             <SegmentedControl

@@ -144,8 +144,8 @@ const useStyles = createStyles(({ colors }) => ({
         flexWrap: 'wrap',
         rowGap: spacing.md,
         paddingVertical: spacing.md,
-        paddingHorizontal: spacing.xs,
+        paddingHorizontal: spacing.sm,
     },
-    figure: { flex: 1 },
+    figure: { flexGrow: 1 },
     wideFigure: { width: '50%' },
 }));

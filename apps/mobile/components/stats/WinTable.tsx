@@ -47,7 +47,7 @@ export function WinTable({
                 <AvatarStack
                     members={leaders}
                     size={LEADER_AVATAR_SIZE}
-                    maxCircleCount={4}
+                    maxCircleCount={3}
                     borderColor={palette.medal.gold}
                 />
                 <Heading
