@@ -1,6 +1,6 @@
 import type { Route } from '@playwright/test';
 
-import { createEmail } from '../support/account';
+import { createEmail, createWordleText } from '../support/account';
 import { createPhotoFile, pickPhotoThroughUi } from '../support/photo';
 import { openSettings } from '../support/settings';
 import {
@@ -25,6 +25,15 @@ test('Sign-in and the code screen', async ({ openPhone }) => {
     await phone.capture('sign-in-unreachable');
 
     await phone.page.unrouteAll();
+    await phone.launch();
+    await phone.page.evaluate(() => {
+        navigator.credentials.get = () =>
+            Promise.reject(new Error('NoCredentials'));
+    });
+    await phone.pressButton('Use a passkey');
+    await phone.expectText(/^There’s no Daymedal passkey/);
+    await phone.capture('sign-in-no-passkey');
+
     await requestCodeThroughUi(phone, email);
     const codeField = phone.page.getByLabel('Sign-in code');
     await codeField.fill('481');
@@ -92,6 +101,11 @@ test('Settings', async ({ createAccount, openPhone }) => {
         .fill('Alexandria Wolfeschlegelsteinhausen');
     await phone.capture('settings-name-too-long');
 
+    await phone.page.evaluate('navigationRef.goBack()');
+    await phone.expectText('Discard your new name?');
+    await phone.capture('settings-name-discard');
+    await phone.pressButton('Keep editing');
+
     await phone.page
         .getByLabel('Your name')
         .fill('Alexandria Wolfeschlegelsteinh');
@@ -110,6 +124,29 @@ test('Settings', async ({ createAccount, openPhone }) => {
     await phone.pressButton('Delete my account');
     await phone.expectText(UNREACHABLE_MESSAGE);
     await phone.capture('settings-delete-account-failed');
+});
+
+test('Settings offline', async ({ createAccount, openPhone }) => {
+    const alex = await createAccount('Alex');
+    await alex.createBoard('Family');
+    const phone = await openPhone({ account: alex });
+    await phone.expectText('Family');
+    await phone.setOffline(true);
+    await phone.dispatchDevEvent(
+        'dev:share',
+        createWordleText(await alex.getToday(), 3)
+    );
+    await phone.expectText('Offline – showing saved data.');
+
+    await phone.navigate('Passkeys');
+    await phone.expectText('You’re offline');
+    await phone.capture('passkeys-offline');
+
+    await phone.page.evaluate('navigationRef.goBack()');
+    await openSettings(phone);
+    await phone.pressButton('Sign out');
+    await phone.expectText('Discard and sign out');
+    await phone.capture('settings-sign-out-unsent');
 });
 
 test('Passkeys', async ({ createAccount, openPhone }) => {

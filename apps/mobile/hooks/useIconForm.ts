@@ -55,6 +55,11 @@ export function useIconForm(onSaved?: () => void): IconForm {
         setError(null);
     }
 
+    function selectIcon(nextIconId: number): void {
+        switchToIcon();
+        setIconId(nextIconId);
+    }
+
     return {
         profile: {
             iconId: photoUrl || pickedPhoto ? null : iconId,
@@ -67,10 +72,7 @@ export function useIconForm(onSaved?: () => void): IconForm {
         uploadProgress: upload.isPending ? uploadProgress : null,
         error,
         isSaving: update.isPending || upload.isPending,
-        selectIcon(nextIconId) {
-            switchToIcon();
-            setIconId(nextIconId);
-        },
+        selectIcon,
         selectColor(nextIconColor) {
             switchToIcon();
             setIconColor(nextIconColor);

@@ -2,7 +2,6 @@ export const PASSKEY_FAILURE_MESSAGES = {
     cancelled: null,
     noCredentials:
         'There’s no Daymedal passkey on this phone. Sign in with your email, then add one in Settings.',
-    alreadyRegistered: 'This phone already has a passkey for your account.',
     unavailable:
         'Passkeys aren’t working on this phone. Check that it has a screen lock and a password manager turned on.',
 };
@@ -20,11 +19,7 @@ export function classifyPasskeyError(
     if (/USER_?CANCELLED|NotAllowedError/i.test(description)) {
         return 'cancelled';
     }
-    if (description.includes('NoCredentials')) {
-        return 'noCredentials';
-    }
-    // ASAuthorizationError 1006 is matchedExcludedCredential.
-    return /InvalidStateError|\b1006\b/.test(description)
-        ? 'alreadyRegistered'
+    return description.includes('NoCredentials')
+        ? 'noCredentials'
         : 'unavailable';
 }

@@ -33,13 +33,13 @@ function mockLibrary({ isGranted = true, isCancelled = false } = {}) {
             saveAsync: async () => ({ uri: 'square.jpg' }),
         }),
     };
-    jest.mocked(ImageManipulator.manipulate).mockReturnValue(context as never);
+    jest.mocked(ImageManipulator.manipulate).mockReturnValue(context);
     jest.mocked(requestMediaLibraryPermissionsAsync).mockResolvedValue({
         granted: isGranted,
-    } as never);
+    });
     jest.mocked(launchImageLibraryAsync).mockResolvedValue({
         assets: isCancelled ? null : [{ uri: 'picked.heic' }],
-    } as never);
+    });
     mockDeleteFile.mockClear();
     return context;
 }

@@ -43,7 +43,7 @@ export function EditNameScreen({
         >
             <NameField form={form} autoFocus />
             <Text variant="caption" color="secondaryText" isCentered>
-                Only people on your leaderboards see it.
+                Only your groups see it.
             </Text>
             <ConfirmSheet
                 sheet={discardSheet}

@@ -40,7 +40,7 @@ export function SetupNameScreen({
         >
             <Heading
                 title="What’s your name?"
-                description="Only people on your leaderboards see it."
+                description="Only your groups see it."
             />
             <NameField form={form} autoFocus={!isResumed} />
             <View>

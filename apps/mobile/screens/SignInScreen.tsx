@@ -22,6 +22,7 @@ import { useUserStore } from '@/stores/sessionStore';
 import { sizes, spacing } from '@/theme';
 
 const MARK_SIZE = 76;
+const MAX_FOOTNOTE_WIDTH = 320;
 /** Keeps an error and the button below the field above the keyboard. */
 const KEYBOARD_CLEARANCE = sizes.control * 2 + spacing.xl;
 
@@ -109,11 +110,10 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
                     }
                 />
             </View>
-            <View style={styles.promise}>
+            <View style={styles.footnote}>
                 <Text variant="caption" color="secondaryText" isCentered>
-                    {
-                        'No ads. No tracking. Only your groups see you.\nIndependent of the games’ publishers.'
-                    }
+                    No ads. No tracking. Only your groups see you. Independent
+                    of the games’ publishers.
                 </Text>
             </View>
         </Screen>
@@ -126,5 +126,10 @@ const styles = StyleSheet.create({
     mark: { width: MARK_SIZE, height: MARK_SIZE },
     intro: { gap: spacing.sm, paddingVertical: spacing.xs },
     form: { gap: spacing.md },
-    promise: { flexGrow: 2, justifyContent: 'flex-end' },
+    footnote: {
+        flexGrow: 2,
+        justifyContent: 'flex-end',
+        maxWidth: MAX_FOOTNOTE_WIDTH,
+        alignSelf: 'center',
+    },
 });

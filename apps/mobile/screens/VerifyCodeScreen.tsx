@@ -14,6 +14,7 @@ import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { Heading } from '@/components/ui/Heading';
 import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
 import { playHaptic } from '@/haptics';
 import { useCooldown } from '@/hooks/useCooldown';
 import { readSignInCode } from '@/lib/signInCode';
@@ -88,6 +89,12 @@ export function VerifyCodeScreen({
                 onChangeText={changeCode}
             />
             <ErrorText message={error && getErrorMessage(error)} />
+            {isCodeRefused && (
+                <Text variant="caption" color="secondaryText" isCentered>
+                    Use the code in the latest email. After five wrong tries you
+                    need a new one.
+                </Text>
+            )}
             <Button
                 label={
                     remainingSeconds > 0

@@ -17,6 +17,15 @@ jest.mock(
 jest.mock('react-native-drawer-layout', () =>
     require('@/tests/support/fakeDrawerLayout')
 );
+// A rendered scroll view has no native tag whose offset could be observed.
+jest.mock('react-native-reanimated', () => {
+    const reanimated = jest.requireActual('react-native-reanimated');
+    return {
+        __esModule: true,
+        ...reanimated,
+        useScrollViewOffset: () => reanimated.useSharedValue(0),
+    };
+});
 jest.mock('expo-crypto', () => ({
     randomUUID: require('node:crypto').randomUUID,
 }));

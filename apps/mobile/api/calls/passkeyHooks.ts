@@ -9,10 +9,7 @@ import { getErrorMessage, hasErrorCode } from '@/api/errors';
 import { queryKeys } from '@/api/queryKeys';
 import { useServices } from '@/api/services';
 import type { Passkey } from '@/api/types';
-import {
-    PASSKEY_FAILURE_MESSAGES,
-    type PasskeyFailure,
-} from '@/lib/passkeyErrors';
+import type { PasskeyFailure } from '@/lib/passkeyErrors';
 import { closePasskeyOffer } from '@/stores/passkeyOfferStore';
 import { showErrorToast, showSuccessToast } from '@/toast';
 
@@ -68,7 +65,11 @@ export function useAddPasskey(): UseMutationResult<
                     queryKey: queryKeys.passkeys(),
                 });
             } else if (result !== 'cancelled') {
-                showErrorToast(PASSKEY_FAILURE_MESSAGES[result]);
+                // On iOS, the library reports a duplicate as an unknown error.
+                showErrorToast('Couldn’t add a passkey.', {
+                    description:
+                        'This phone may have one already. If not, check that its screen lock and password manager are on.',
+                });
             }
         },
         onError: (error) => showErrorToast(getErrorMessage(error)),

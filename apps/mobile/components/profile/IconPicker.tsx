@@ -29,7 +29,10 @@ export function IconPicker({
 
     return (
         <Screen
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[
+                styles.content,
+                form.isSaving && styles.inert,
+            ]}
             footer={
                 <>
                     <ErrorText message={form.error} />
@@ -40,6 +43,7 @@ export function IconPicker({
                                 : `Uploading ${Math.round(uploadProgress * 100)}%`
                         }
                         isLoading={form.isSaving}
+                        isDisabled={form.isPickingPhoto}
                         onPress={form.submit}
                     />
                 </>
@@ -93,6 +97,8 @@ export function IconPicker({
 
 const styles = StyleSheet.create({
     content: { gap: spacing.md },
+    // A choice made during a save would be shown but not saved.
+    inert: { pointerEvents: 'none' },
     preview: { alignItems: 'center', gap: spacing.xs },
     photo: {
         width: PREVIEW_SIZE,

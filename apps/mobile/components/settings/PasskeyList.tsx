@@ -9,7 +9,7 @@ import { StatusView } from '@/components/ui/StatusView';
 import { Text } from '@/components/ui/Text';
 
 const EXPLANATION =
-    'A passkey signs you in with your face, fingerprint or screen lock, with no code to wait for.';
+    'A passkey signs you in with your face, fingerprint or screen lock instead of a code.';
 
 function formatDate(timestamp: string): string {
     return dayjs(timestamp).format('MMM D, YYYY');
