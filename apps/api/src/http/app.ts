@@ -5,7 +5,7 @@ import type { ServiceContext } from '@/context';
 import { ApiError } from '@/errors';
 import { createAssociationRouter } from '@/features/appLinks/routes';
 import { createInvitePageRouter } from '@/features/invitePage/routes';
-import { createErrorHandler } from '@/http/errorHandler';
+import { handleError } from '@/http/errorHandler';
 import { createRequestLogger } from '@/http/requestLogger';
 import { routes } from '@/http/routes';
 
@@ -49,6 +49,6 @@ export function createApp(
     app.use(() => {
         throw new ApiError('routeNotFound');
     });
-    app.use(createErrorHandler(context.logger));
+    app.use(handleError);
     return app;
 }

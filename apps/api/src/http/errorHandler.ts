@@ -1,4 +1,4 @@
-import type { ErrorRequestHandler } from 'express';
+import type { NextFunction, Request, Response } from 'express';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
@@ -37,9 +37,13 @@ export function convertToApiError(error: unknown, logger: Logger): ApiError {
     return new ApiError('internalError');
 }
 
-export function createErrorHandler(logger: Logger): ErrorRequestHandler {
-    return (error, _request, response, _next) => {
-        const { status, code, message } = convertToApiError(error, logger);
-        response.status(status).json({ code, message });
-    };
+/** `request.log` adds the `reqId` that the request's own log line has. */
+export function handleError(
+    error: unknown,
+    request: Request,
+    response: Response,
+    _next: NextFunction
+): void {
+    const { status, code, message } = convertToApiError(error, request.log);
+    response.status(status).json({ code, message });
 }

@@ -2,6 +2,8 @@ import type { Request, RequestHandler, Response } from 'express';
 import type { Logger } from 'pino';
 import { pinoHttp } from 'pino-http';
 
+import { serializeError } from '@/logger';
+
 /** The route's pattern stands for the URL, which can hold an invite code. */
 function describeRequest(
     request: Request,
@@ -24,7 +26,7 @@ export function createRequestLogger(logger: Logger): RequestHandler {
         quietReqLogger: true,
         quietResLogger: true,
         wrapSerializers: false,
-        serializers: { req: () => undefined },
+        serializers: { req: () => undefined, err: serializeError },
         customSuccessObject: (
             request,
             response,

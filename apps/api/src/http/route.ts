@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import type { Caller, ServiceContext } from '@/context';
 import { authenticateSession } from '@/features/auth/sessionService';
+import { getClientAddress } from '@/http/clientAddress';
 import { parseInput } from '@/validation';
 
 /** What the OpenAPI file says about a route. */
@@ -55,7 +56,7 @@ function readInput<Params, Query, Body>(
         ),
         query: parseInput(contract.query ?? z.custom<Query>(), request.query),
         body: parseInput(contract.body ?? z.custom<Body>(), request.body),
-        ipAddress: request.ip ?? '',
+        ipAddress: getClientAddress(request),
     };
 }
 

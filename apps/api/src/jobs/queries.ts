@@ -32,3 +32,16 @@ export async function deleteFailedJobs(database: Queryable): Promise<void> {
         ))`
     );
 }
+
+/**
+ * Every call that a job makes times out within seconds, so a lock this old is
+ * that of a killed worker. graphile-worker itself would keep it for 4 hours.
+ */
+export async function unlockAbandonedJobs(database: Queryable): Promise<void> {
+    await database.query(
+        `SELECT FROM graphile_worker.force_unlock_workers(ARRAY(
+            SELECT locked_by FROM graphile_worker.jobs
+            WHERE locked_at < now() - interval '2 minutes'
+        ))`
+    );
+}

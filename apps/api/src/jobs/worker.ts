@@ -9,11 +9,13 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Logger } from 'pino';
 
 import type { ServiceContext } from '@/context';
+import { unlockAbandonedJobs } from '@/jobs/queries';
 import { CRONTAB, type Task, tasks } from '@/jobs/tasks';
 
 /** Workers share the pool with requests, and one more connection listens. */
 const CONCURRENCY = 3;
 const RESTART_DELAY_MS = 2000;
+const UNLOCK_INTERVAL_MS = 60_000;
 
 export interface Worker {
     /** Resolves when the jobs in progress have finished. */
@@ -34,7 +36,15 @@ function bindTask(context: ServiceContext, task: Task): WorkerTask {
         try {
             await task(context, payload);
         } catch (error) {
-            context.logger.warn({ err: error, jobId: job.id }, 'Job failed');
+            context.logger.warn(
+                {
+                    err: error,
+                    jobId: job.id,
+                    task: job.task_identifier,
+                    attempt: job.attempts,
+                },
+                'Job failed'
+            );
             throw new Error(`See the server log for jobId ${job.id}`);
         }
     };
@@ -87,9 +97,21 @@ export async function startWorker(context: ServiceContext): Promise<Worker> {
         }
     }
 
+    function unlockJobs(): Promise<void> {
+        return unlockAbandonedJobs(context.database).catch((error: unknown) =>
+            context.logger.warn({ err: error }, 'Unlocking jobs failed')
+        );
+    }
+
     const supervision = superviseRunner(await run(options));
+    await unlockJobs();
+    const unlockTimer = setInterval(
+        () => void unlockJobs(),
+        UNLOCK_INTERVAL_MS
+    );
     return {
         stop() {
+            clearInterval(unlockTimer);
             stopRequest.abort();
             return supervision;
         },

@@ -3,10 +3,11 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Namespace, ServerOptions } from 'socket.io';
 
+import { CONNECTION_TIMEOUT_MS } from '@/database/database';
+
 const CHANNEL_PREFIX = 'socket.io';
 /** The default of 8,000 bytes is one more than NOTIFY accepts. */
 const PAYLOAD_THRESHOLD_BYTES = 7900;
-const CONNECTION_TIMEOUT_MS = 10_000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
 
 /**

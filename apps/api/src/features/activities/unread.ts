@@ -7,12 +7,16 @@ export const BLOCKED_USER_IDS =
 /**
  * Builds the SQL expression "sequence number of the first unread activity in
  * `channel`, or null". It reads the aliases `viewer` (a `memberships` row) and
- * `boards`, and the viewer's id as `$1`.
+ * `boards`, and the viewer's id as `$1`. `filter` is a further SQL condition
+ * on the alias `activities`.
  *
  * The read mark is a scalar subquery because the planner may run an EXISTS by
  * hashing every read mark that the viewer ever wrote.
  */
-export function buildFirstUnreadSequence(channel: Channel): string {
+export function buildFirstUnreadSequence(
+    channel: Channel,
+    filter = 'true'
+): string {
     const isUnseen =
         channel === 'scores'
             ? `CASE WHEN kind = 'score'
@@ -32,6 +36,7 @@ export function buildFirstUnreadSequence(channel: Channel): string {
             AND sequence > viewer.${channel}_read_sequence
             AND user_id <> $1
             AND ${isUnseen}
+            AND ${filter}
         ORDER BY sequence LIMIT 1
     )`;
 }

@@ -66,11 +66,19 @@ const IS_MESSAGE_HIDDEN = buildHiddenCondition({
     viewerDay: '($3::integer[])[array_position($2::text[], boards.game_id)]',
 });
 
+/** A hidden message is listed as a placeholder, but without its reactions. */
+const IS_CHAT_ACTIVITY_SHOWN = `(kind = 'message' OR NOT (
+    SELECT ${IS_MESSAGE_HIDDEN} FROM messages
+    WHERE messages.id = (
+        SELECT message_id FROM reactions WHERE id = activities.reaction_id
+    )
+))`;
+
 const BOARD_SUMMARIES_SQL = `
     SELECT boards.id, boards.game_id AS "gameId", boards.name, viewer.muted,
         viewer.manual_unread
             OR ${buildFirstUnreadSequence('scores')} IS NOT NULL
-            OR ${buildFirstUnreadSequence('messages')} IS NOT NULL
+            OR ${buildFirstUnreadSequence('messages', IS_CHAT_ACTIVITY_SHOWN)} IS NOT NULL
             AS "isUnread",
         latest.created_at AS "lastActivityAt",
         latest.kind, users.name AS "authorName", scores.value, scores.solved,

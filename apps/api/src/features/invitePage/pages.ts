@@ -4,6 +4,7 @@ import type { Settings } from '@/config';
 import type { ErrorCode } from '@/errors';
 import type { BoardRow } from '@/features/boards/queries';
 import { renderLayout } from '@/features/invitePage/layout';
+import { getInviteUrl } from '@/features/invites/codes';
 import { type Html, html } from '@/http/html';
 
 interface ErrorText {
@@ -73,7 +74,7 @@ function createPlayStoreLink(playStoreUrl: string, code: string): string {
 
 /** iOS has no install referrer, so the App Store button copies the link. */
 function renderStoreLinks(settings: Settings, code: string): Html {
-    const { appStoreUrl, playStoreUrl, publicUrl } = settings;
+    const { appStoreUrl, playStoreUrl } = settings;
     if (!appStoreUrl && !playStoreUrl) {
         return html`<p class="note">
             New to Daymedal? Install the app, tap Join and enter the code.
@@ -84,7 +85,7 @@ function renderStoreLinks(settings: Settings, code: string): Html {
         html`<a
             class="button"
             href="${appStoreUrl}"
-            data-copy="${publicUrl}/join/${code}"
+            data-copy="${getInviteUrl(settings, code)}"
             >App Store</a
         >`;
     const playStoreLink =

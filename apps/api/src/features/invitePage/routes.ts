@@ -3,6 +3,7 @@ import express, { Router } from 'express';
 import type { ServiceContext } from '@/context';
 import { renderErrorPage, renderInvitePage } from '@/features/invitePage/pages';
 import { lookUpInvite } from '@/features/invites/service';
+import { getClientAddress } from '@/http/clientAddress';
 import { convertToApiError } from '@/http/errorHandler';
 
 /** Relative to the package root, where npm runs every script. */
@@ -18,11 +19,11 @@ export function createInvitePageRouter(context: ServiceContext): Router {
             const board = await lookUpInvite(
                 context,
                 request.params.code,
-                request.ip ?? ''
+                getClientAddress(request)
             );
             response.send(renderInvitePage(context.settings, board).markup);
         } catch (error) {
-            const { status, code } = convertToApiError(error, context.logger);
+            const { status, code } = convertToApiError(error, request.log);
             response
                 .status(status)
                 .send(renderErrorPage(context.settings, code).markup);

@@ -4,10 +4,9 @@ import type { ServiceContext } from '@/context';
 import type { Queryable } from '@/database/database';
 import {
     type Recipient,
-    listHiddenViewerIds,
+    listReaderIds,
     listRecipients,
 } from '@/features/messages/audienceQueries';
-import { getCurrentPuzzle } from '@/timeZones';
 
 export interface MessageViewer extends Recipient {
     isHidden: boolean;
@@ -25,20 +24,15 @@ export async function listMessageViewers(
         message.boardId,
         message.userId
     );
-    const hiddenViewerIds = await listHiddenViewerIds(
+    const readerIds = await listReaderIds(
         database,
-        message,
-        gameId,
-        Object.fromEntries(
-            members.map(({ userId, timeZone }) => [
-                userId,
-                getCurrentPuzzle(gameId, timeZone, now).puzzleDay,
-            ])
-        )
+        { ...message, gameId },
+        members,
+        now
     );
     return members.map((member) => ({
         ...member,
-        isHidden: hiddenViewerIds.has(member.userId),
+        isHidden: !readerIds.has(member.userId),
     }));
 }
 

@@ -2,6 +2,7 @@ import type { GameId, Message } from '@daymedal/domain';
 
 import type { Queryable } from '@/database/database';
 import { buildHiddenCondition } from '@/features/messages/visibility';
+import { getCurrentPuzzle } from '@/timeZones';
 
 export interface Recipient {
     userId: string;
@@ -28,26 +29,38 @@ export function listRecipients(
     );
 }
 
-const LIST_HIDDEN_VIEWERS_SQL = `
+const LIST_READERS_SQL = `
     SELECT viewer.user_id AS "userId"
     FROM messages, memberships AS viewer
-    WHERE messages.id = $1 AND viewer.board_id = $2 AND ${buildHiddenCondition({
-        message: 'messages',
-        viewer: 'viewer',
-        gameId: '$3',
-        viewerDay: '($4::jsonb ->> viewer.user_id::text)::integer',
-    })}`;
+    WHERE messages.id = $1 AND viewer.board_id = $2
+        AND NOT ${buildHiddenCondition({
+            message: 'messages',
+            viewer: 'viewer',
+            gameId: '$3',
+            viewerDay: '($4::jsonb ->> viewer.user_id::text)::integer',
+        })}`;
 
-/** Returns the ids of the members from whom the message is hidden. */
-export async function listHiddenViewerIds(
+/**
+ * Returns the ids of the members who may read the message. A concurrent
+ * deletion or removal therefore hides the text instead of revealing it.
+ */
+export async function listReaderIds(
     database: Queryable,
-    message: Pick<Message, 'id' | 'boardId'>,
-    gameId: GameId,
-    puzzleDayByUserId: Record<string, number>
+    message: Pick<Message, 'id' | 'boardId'> & { gameId: GameId },
+    viewers: Pick<Recipient, 'userId' | 'timeZone'>[],
+    now: Date
 ): Promise<Set<string>> {
-    const rows = await database.query<{ userId: string }>(
-        LIST_HIDDEN_VIEWERS_SQL,
-        [message.id, message.boardId, gameId, puzzleDayByUserId]
+    const puzzleDayByUserId = Object.fromEntries(
+        viewers.map(({ userId, timeZone }) => [
+            userId,
+            getCurrentPuzzle(message.gameId, timeZone, now).puzzleDay,
+        ])
     );
+    const rows = await database.query<{ userId: string }>(LIST_READERS_SQL, [
+        message.id,
+        message.boardId,
+        message.gameId,
+        puzzleDayByUserId,
+    ]);
     return new Set(rows.map((row) => row.userId));
 }

@@ -83,7 +83,7 @@ export function listMessages(
     ]);
 }
 
-/** Returns undefined if a message with this id exists. */
+/** Returns undefined if a message with this id exists or was deleted. */
 export async function insertMessage(
     transaction: Queryable,
     message: Pick<
@@ -95,7 +95,8 @@ export async function insertMessage(
         `INSERT INTO messages (
             id, board_id, user_id, sequence, puzzle_day, text, created_at
         )
-        VALUES ($1, $2, $3, $4, $5, $6, $7)
+        SELECT $1, $2, $3, $4, $5, $6, $7
+        WHERE NOT EXISTS (SELECT FROM deleted_messages WHERE id = $1)
         ON CONFLICT (id) DO NOTHING
         RETURNING ${MESSAGE_COLUMNS}, false AS "isHidden"`,
         [
@@ -126,7 +127,12 @@ export async function deleteMessage(
     transaction: Queryable,
     messageId: string
 ): Promise<void> {
-    await transaction.query('DELETE FROM messages WHERE id = $1', [messageId]);
+    await transaction.query(
+        `WITH deleted AS (DELETE FROM messages WHERE id = $1 RETURNING *)
+        INSERT INTO deleted_messages (id, board_id, user_id)
+        SELECT id, board_id, user_id FROM deleted`,
+        [messageId]
+    );
 }
 
 /**

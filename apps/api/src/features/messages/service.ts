@@ -75,7 +75,7 @@ async function redactOwnMessage(
     });
 }
 
-/** Returns undefined if a message with this id exists. */
+/** Returns undefined if a message with this id exists or was deleted. */
 async function storeMessage(
     transaction: Queryable,
     { userId, timeZone }: Caller,
@@ -123,7 +123,18 @@ export async function sendMessage(
 ): Promise<Message> {
     const { database, rateLimiters } = context;
     const { userId } = caller;
-    await rateLimiters.consume('messagesPerUser', userId, 'tooManyMessages');
+    try {
+        await rateLimiters.consume(
+            'messagesPerUser',
+            userId,
+            'tooManyMessages'
+        );
+    } catch (error) {
+        // Refusing a retry would show a delivered message as failed.
+        if (!(await findMessage(database, input.id))) {
+            throw error;
+        }
+    }
     const stored = await database.runTransaction((transaction) =>
         storeMessage(transaction, caller, input, context.clock.getNow())
     );

@@ -1,9 +1,8 @@
 import type { GameId } from '@daymedal/domain';
 
 import type { Queryable } from '@/database/database';
-import { buildHiddenCondition } from '@/features/messages/visibility';
 
-export interface Recipient {
+interface Recipient {
     userId: string;
     timeZone: string;
     boardId: string;
@@ -86,34 +85,6 @@ export function listMessageRecipients(
         WHERE source.id = $1`,
         [messageId]
     );
-}
-
-/** Returns those of `viewers` from whom the message is not hidden. */
-export async function listMessageReaderIds(
-    database: Queryable,
-    messageId: string,
-    viewers: { userId: string; puzzleDay: number }[]
-): Promise<string[]> {
-    const rows = await database.query<{ userId: string }>(
-        `SELECT memberships.user_id AS "userId"
-        FROM unnest($2::uuid[], $3::integer[]) AS viewer (user_id, puzzle_day)
-        JOIN messages ON messages.id = $1
-        JOIN boards ON boards.id = messages.board_id
-        JOIN memberships ON memberships.board_id = boards.id
-            AND memberships.user_id = viewer.user_id
-        WHERE NOT ${buildHiddenCondition({
-            message: 'messages',
-            viewer: 'memberships',
-            gameId: 'boards.game_id',
-            viewerDay: 'viewer.puzzle_day',
-        })}`,
-        [
-            messageId,
-            viewers.map((viewer) => viewer.userId),
-            viewers.map((viewer) => viewer.puzzleDay),
-        ]
-    );
-    return rows.map((row) => row.userId);
 }
 
 export function listReactionRecipients(

@@ -1,4 +1,5 @@
 import type { Caller, ServiceContext } from '@/context';
+import { listReaderIds } from '@/features/messages/audienceQueries';
 import {
     createMessagePayload,
     createReactionPayload,
@@ -6,11 +7,9 @@ import {
 } from '@/features/notifications/payloads';
 import {
     insertPushDeliveries,
-    listMessageReaderIds,
     listMessageRecipients,
     listReactionRecipients,
     listScoreRecipients,
-    type Recipient,
 } from '@/features/notifications/queries';
 import type { NotificationJob } from '@/features/notifications/schemas';
 import type { PushPayload, PushToken } from '@/push/pushGateway';
@@ -19,14 +18,6 @@ import { getCurrentPuzzle } from '@/timeZones';
 interface Push {
     userId: string;
     payload: PushPayload;
-}
-
-function getCurrentDay(context: ServiceContext, recipient: Recipient): number {
-    return getCurrentPuzzle(
-        recipient.gameId,
-        recipient.timeZone,
-        context.clock.getNow()
-    ).puzzleDay;
 }
 
 async function listScorePushes(
@@ -38,7 +29,11 @@ async function listScorePushes(
         userId: recipient.userId,
         payload: createScorePayload(
             recipient,
-            getCurrentDay(context, recipient)
+            getCurrentPuzzle(
+                recipient.gameId,
+                recipient.timeZone,
+                context.clock.getNow()
+            ).puzzleDay
         ),
     }));
 }
@@ -48,19 +43,22 @@ async function listMessagePushes(
     messageId: string
 ): Promise<Push[]> {
     const recipients = await listMessageRecipients(context.database, messageId);
-    const readerIds = await listMessageReaderIds(
+    const [firstRecipient] = recipients;
+    if (!firstRecipient) {
+        return [];
+    }
+    const { boardId, gameId } = firstRecipient;
+    const readerIds = await listReaderIds(
         context.database,
-        messageId,
-        recipients.map((recipient) => ({
-            userId: recipient.userId,
-            puzzleDay: getCurrentDay(context, recipient),
-        }))
+        { id: messageId, boardId, gameId },
+        recipients,
+        context.clock.getNow()
     );
     return recipients.map((recipient) => ({
         userId: recipient.userId,
         payload: createMessagePayload(
             recipient,
-            readerIds.includes(recipient.userId)
+            readerIds.has(recipient.userId)
         ),
     }));
 }

@@ -1,5 +1,6 @@
+import { PROFILE_COLORS } from '@daymedal/domain';
+
 import type { Queryable } from '@/database/database';
-import { MEMBER_COLUMNS } from '@/features/users/queries';
 import type { Member } from '@/features/users/schemas';
 
 export async function listSharedBoardIds(
@@ -28,23 +29,28 @@ export async function listBlockedUserIds(
 }
 
 /**
- * Only co-members may see a profile. The block of anybody else stays stored,
- * and applies again once the two share a board.
+ * Only co-members may see a profile, so anybody else is listed with the name
+ * stored at blocking and without an icon.
  */
 export function listBlockedMembers(
     database: Queryable,
     userId: string
 ): Promise<Member[]> {
     return database.query(
-        `SELECT ${MEMBER_COLUMNS}
-        FROM blocks JOIN users ON users.id = blocks.blocked_user_id
-        WHERE blocks.user_id = $1 AND EXISTS (
+        `SELECT blocked_user_id AS "userId",
+            coalesce(users.name, blocked_user_name) AS name,
+            users.icon_id AS "iconId",
+            coalesce(users.icon_color, $2) AS "iconColor",
+            users.photo_url AS "photoUrl"
+        FROM blocks
+        LEFT JOIN users ON users.id = blocked_user_id AND EXISTS (
             SELECT FROM memberships AS own
             JOIN memberships AS other USING (board_id)
-            WHERE own.user_id = $1 AND other.user_id = users.id
+            WHERE own.user_id = $1 AND other.user_id = blocked_user_id
         )
-        ORDER BY users.name, users.id`,
-        [userId]
+        WHERE blocks.user_id = $1
+        ORDER BY name, blocked_user_id`,
+        [userId, PROFILE_COLORS[0]]
     );
 }
 
@@ -55,8 +61,9 @@ export async function insertBlock(
     blockedUserId: string
 ): Promise<void> {
     await database.query(
-        `INSERT INTO blocks (user_id, blocked_user_id)
-        SELECT blocker.id, blocked.id FROM users AS blocker, users AS blocked
+        `INSERT INTO blocks (user_id, blocked_user_id, blocked_user_name)
+        SELECT blocker.id, blocked.id, blocked.name
+        FROM users AS blocker, users AS blocked
         WHERE blocker.id = $1 AND blocked.id = $2
         FOR KEY SHARE
         ON CONFLICT DO NOTHING`,

@@ -14,7 +14,7 @@ import { defineRoute } from '@/http/route';
 export const safetyRoutes = [
     defineRoute({
         operationId: 'listBlockedUsers',
-        summary: 'Lists the co-members whom the caller has blocked',
+        summary: 'Lists the users whom the caller has blocked',
         method: 'get',
         path: '/me/blocks',
         response: blockedUsersSchema,
