@@ -99,6 +99,18 @@ test('Paste without a result', async ({ createAccount, openPhone }) => {
     await capturePaste(phone, 'paste-unrecognized', 'milk', 'Works with');
     await capturePaste(phone, 'paste-other-mode', OTHER_MODE_TEXT, /bonus/);
     await capturePaste(phone, 'paste-too-long', 'a'.repeat(10_001), /10,000/);
+    await capturePaste(
+        phone,
+        'paste-incomplete',
+        'Connections\nPuzzle #1307',
+        /missing rows/
+    );
+    await capturePaste(
+        phone,
+        'paste-future-day',
+        createWordleText(9999, 3),
+        /Too early/
+    );
     await capturePaste(phone, 'paste-invite', 'KQTM-4827', 'That’s an invite');
     await phone.navigate('Paste', { playedGameId: 'wordle' });
     await captureState(phone, 'paste-offer', 'Finished Wordle?');
@@ -128,10 +140,12 @@ test('Unsent scores', async ({ createAccount, openPhone, serverUrl }) => {
     await phone.pressButton('Post to 1 leaderboard');
     await captureState(phone, 'paste-failed', 'Couldn’t post this score');
     await phone.pressButton('Close');
-    await phone.setOffline(true);
+    await phone.page.route(`${serverUrl}/scores`, (route) => route.abort());
     await pasteText(phone, TIMEGUESSR_TEXT);
     await phone.pressButton('Post to 1 leaderboard');
-    await captureState(phone, 'paste-offline', 'Saved on this phone');
+    await captureState(phone, 'paste-unreachable', /Trying again/);
+    await phone.setOffline(true);
+    await captureState(phone, 'paste-offline', /back online/);
     await phone.pressButton('Done');
     await captureState(phone, 'paste-pending-on-home', /back online/);
 });

@@ -19,12 +19,14 @@ export function parseStoredScore(
 }
 
 /** Formats "Wordle 3/6". */
-export function formatScoreTitle({
+function formatScoreTitle({
     gameId,
     value,
     solved,
 }: Pick<ParsedScore, 'gameId' | 'value' | 'solved'>): string {
-    return `${getGame(gameId).name} ${formatScore(gameId, value, solved)}`;
+    // A line must not break inside "1 mistake".
+    const score = formatScore(gameId, value, solved).replaceAll(' ', '\u00A0');
+    return `${getGame(gameId).name} ${score}`;
 }
 
 /** Formats "Wordle 3/6", or only the game if this version cannot parse `rawText`. */

@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 
 import { ScoreDrawing } from '@/components/scores/ScoreDrawing';
 import { WORDLE_TEXT } from '@/tests/support/scores';
@@ -6,7 +6,7 @@ import { WORDLE_TEXT } from '@/tests/support/scores';
 const MINI_TEXT =
     'I solved the 1/10/2027 New York Times Mini Crossword in 0:47!';
 
-function renderDrawing(rawText: string, size: 'small' | 'large') {
+async function renderDrawing(rawText: string, size: 'small' | 'large') {
     render(
         <ScoreDrawing
             gameId="wordle"
@@ -15,6 +15,8 @@ function renderDrawing(rawText: string, size: 'small' | 'large') {
             size={size}
         />
     );
+    // The icon font loads asynchronously.
+    await act(async () => {});
 }
 
 describe('ScoreDrawing', () => {
@@ -31,8 +33,8 @@ describe('ScoreDrawing', () => {
         ],
         ['a time', MINI_TEXT, 'Solved in 47 seconds'],
         ['a bare score', 'Wordle 2,031 3/6', 'Solved in 3 of 6 guesses'],
-    ])('speaks a summary of %s', (_name, rawText, expectedLabel) => {
-        renderDrawing(rawText, 'large');
+    ])('speaks a summary of %s', async (_name, rawText, expectedLabel) => {
+        await renderDrawing(rawText, 'large');
 
         expect(screen.getByRole('img')).toHaveAccessibleName(expectedLabel);
     });
@@ -40,8 +42,8 @@ describe('ScoreDrawing', () => {
     it.each([
         ['a time', MINI_TEXT],
         ['text of a newer version', 'Newgame #1 12'],
-    ])('draws nothing small for %s', (_name, rawText) => {
-        renderDrawing(rawText, 'small');
+    ])('draws nothing small for %s', async (_name, rawText) => {
+        await renderDrawing(rawText, 'small');
 
         expect(screen.toJSON()).toBeNull();
     });
