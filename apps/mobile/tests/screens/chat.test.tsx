@@ -8,11 +8,10 @@ import {
 
 import {
     getBubble,
-    layOutList,
     openChat,
     renderChat,
     selectMenuAction,
-    settle,
+    waitForLayout,
 } from '@/tests/support/chat';
 import {
     type FakeRequest,
@@ -54,7 +53,7 @@ describe('states', () => {
         server.answers.listMessages = createMessagePage([createMessage(1)]);
 
         await pressButton('Retry');
-        await layOutList();
+        await waitForLayout();
 
         expect(screen.getByText('Message 1')).toBeOnTheScreen();
     });
@@ -74,7 +73,7 @@ describe('states', () => {
 
         await restartApp();
         await openChat();
-        await layOutList();
+        await waitForLayout();
 
         expect(screen.getByText('Message 1')).toBeOnTheScreen();
         expect(
@@ -216,7 +215,7 @@ describe('hidden messages', () => {
         await pressButton('2 hidden messages');
         expect(screen.getByText('Saturday, Jan 9')).toBeOnTheScreen();
         await pressButton('Peek');
-        await settle();
+        await waitForLayout();
 
         expect(server.getRequests('createPeek')[0].body).toEqual({
             puzzleDay: 2030,
@@ -329,7 +328,7 @@ describe('events', () => {
             })
         );
         await server.emit('message:deleted', createMessage(2));
-        await settle();
+        await waitForLayout();
 
         expect(screen.getByText('Message 3')).toBeOnTheScreen();
         expect(screen.getByText('Changed')).toBeOnTheScreen();
@@ -347,7 +346,7 @@ describe('events', () => {
             contentSize: { width: 390, height: 3700 },
             layoutMeasurement: { width: 390, height: 2000 },
         });
-        await settle();
+        await waitForLayout();
 
         await server.emit('message:new', createMessage(61));
 
@@ -363,7 +362,7 @@ describe('events', () => {
         });
         await phone.setOnline(false);
         await phone.setOnline(true);
-        await settle();
+        await waitForLayout();
 
         messages.push(createMessage(2));
         acknowledgeJoin();
@@ -383,7 +382,7 @@ describe('events', () => {
             boardId: BOARD_ID,
             change: 'visibility',
         });
-        await settle();
+        await waitForLayout();
 
         expect(screen.getByText('Message 1')).toBeOnTheScreen();
     });
@@ -417,7 +416,7 @@ describe('read position', () => {
         await pressButton('Maya’s stats');
 
         await server.emit('message:new', createMessage(2));
-        await settle();
+        await waitForLayout();
 
         expect(listSequences(server)).toEqual([1]);
     });
@@ -428,11 +427,11 @@ describe('read position', () => {
         await act(async () => focusManager.setFocused(false));
         messages.push(createMessage(2));
         await server.emit('message:new', messages[1]);
-        await settle();
+        await waitForLayout();
         expect(listSequences(server)).toEqual([1]);
 
         await act(async () => focusManager.setFocused(true));
-        await settle();
+        await waitForLayout();
 
         expect(listSequences(server)).toEqual([1, 2]);
     });

@@ -5,12 +5,11 @@ import * as messageRowModule from '@/components/chat/MessageRow';
 import {
     getBubble,
     getComposer,
-    layOutList,
     openChat,
     renderChat,
     selectMenuAction,
     sendMessage,
-    settle,
+    waitForLayout,
 } from '@/tests/support/chat';
 import {
     type Answer,
@@ -80,10 +79,10 @@ describe('typing', () => {
 
         await restartApp();
         await openChat('board-other');
-        await settle();
+        await waitForLayout();
         expect(getComposer()).toHaveDisplayValue('');
         await openChat();
-        await settle();
+        await waitForLayout();
 
         expect(getComposer()).toHaveDisplayValue('Half a thought');
     });
@@ -118,7 +117,7 @@ describe('mentions', () => {
 
         await pressButton('Mention Sam Lee, Cat');
         await pressButton('Send');
-        await settle();
+        await waitForLayout();
 
         expect(server.getRequests('message:send')[0].body).toMatchObject({
             text: 'Go @Sam Lee',
@@ -149,7 +148,7 @@ describe('sending', () => {
             'message:new',
             createMessage(2, { ...body, userId: 'alex' })
         );
-        await settle();
+        await waitForLayout();
 
         expect(screen.getAllByText('Hello')).toHaveLength(1);
         expect(screen.queryByText('Sending…')).toBeNull();
@@ -164,13 +163,13 @@ describe('sending', () => {
         await sendMessage('Second');
         await restartApp();
         await openChat();
-        await layOutList();
+        await waitForLayout();
         expect(
             screen.getByText('Sends when you’re back online')
         ).toBeOnTheScreen();
 
         await phone.setOnline(true);
-        await settle();
+        await waitForLayout();
 
         expect(
             server.getRequests('message:send').map(({ body }) => body.text)
@@ -186,7 +185,7 @@ describe('sending', () => {
         expect(screen.getByText('Not sent. Slow down.')).toBeOnTheScreen();
 
         await pressButton('Retry');
-        await settle();
+        await waitForLayout();
 
         const [first, second] = server.getRequests('message:send');
         expect(second.body).toEqual(first.body);
@@ -197,7 +196,7 @@ describe('sending', () => {
         await sendMessage('Hello');
 
         await pressButton('Discard');
-        await settle();
+        await waitForLayout();
 
         expect(screen.queryByText('Hello')).toBeNull();
     });

@@ -12,34 +12,39 @@ import { BOARD_ID } from '@/tests/support/fixtures';
 import { createMessage, createMessagePage } from '@/tests/support/messages';
 import { advanceTime, pressButton, renderApp } from '@/tests/support/renderApp';
 
-/** Long enough for the list to mount rows and for a sheet to close. */
+/** Long enough for a sheet to close. */
 const SETTLE_DELAY_MS = 600;
 
 const LIST_LAYOUT = { x: 0, y: 0, width: 390, height: 2000 };
 const ROW_LAYOUT = { ...LIST_LAYOUT, height: 60 };
 
+/** The mocked `requestAnimationFrame` is a timer without a delay. */
+const FRAME_DURATION_MS = 1;
+const LAYOUT_FRAME_COUNT = 6;
+
 /** Reports the sizes that a phone would measure; rows take no touch before. */
-export async function settle() {
-    await advanceTime(SETTLE_DELAY_MS);
-    const views = screen
-        .queryByTestId('message-list')
-        ?.findAll(
-            (node) => node.type === 'View' && Boolean(node.props.onLayout)
-        );
+async function reportLayouts() {
+    const list = screen.queryByTestId('message-list');
+    const views = list?.findAll(
+        (node) => node.type === 'View' && Boolean(node.props.onLayout)
+    );
     await act(async () => {
+        list?.props.onLayout({ nativeEvent: { layout: LIST_LAYOUT } });
         for (const view of views ?? []) {
             view.props.onLayout({ nativeEvent: { layout: ROW_LAYOUT } });
         }
     });
-    await advanceTime(SETTLE_DELAY_MS);
 }
 
-/** The list mounts no row until it has a size. */
-export async function layOutList() {
-    fireEvent(await screen.findByTestId('message-list'), 'layout', {
-        nativeEvent: { layout: LIST_LAYOUT },
-    });
-    await settle();
+/** Lays out the list in its first frames, then lets transitions finish. */
+export async function waitForLayout() {
+    for (let frame = 0; frame < LAYOUT_FRAME_COUNT; frame += 1) {
+        await reportLayouts();
+        await advanceTime(FRAME_DURATION_MS);
+    }
+    // A sheet reports that it is hidden one render after its animation.
+    await advanceTime(SETTLE_DELAY_MS);
+    await advanceTime(SETTLE_DELAY_MS);
 }
 
 /** Opens Chat on `messages`, oldest first, which the test may change later. */
@@ -58,10 +63,7 @@ export async function renderChat(messages: Message[], answers: Answers = {}) {
             ...answers,
         },
     });
-    await settle();
-    if (messages.length > 0) {
-        await layOutList();
-    }
+    await waitForLayout();
     return app;
 }
 
@@ -72,7 +74,7 @@ export function getComposer() {
 export async function sendMessage(text: string) {
     fireEvent.changeText(getComposer(), text);
     await pressButton('Send');
-    await settle();
+    await waitForLayout();
 }
 
 export function getBubble(text: string) {
@@ -82,7 +84,7 @@ export function getBubble(text: string) {
 export async function selectMenuAction(text: string, actionName: string) {
     await userEvent.longPress(getBubble(text));
     await pressButton(actionName);
-    await settle();
+    await waitForLayout();
 }
 
 export function openChat(boardId = BOARD_ID) {
