@@ -1,5 +1,12 @@
 export type { DistributionBucket, ScoreKind } from './games/defineGame';
-export { type Game, GAME_IDS, type GameId, GAMES, getGame } from './games';
+export {
+    type Game,
+    GAME_IDS,
+    type GameId,
+    GAMES,
+    getGame,
+    getGameNoun,
+} from './games';
 export {
     createInviteMessage,
     formatInviteCode,
@@ -27,7 +34,12 @@ export {
     getPuzzleDay,
     getWeekStartDay,
 } from './puzzleDays';
-export { describeScore, formatAverage, formatScore } from './scoreFormat';
+export {
+    describeScore,
+    formatAverage,
+    formatAverageLabel,
+    formatScore,
+} from './scoreFormat';
 export * from './limits';
 export * from './profile';
 export * from './reactions';

@@ -40,6 +40,9 @@ describe('parseInviteCode', () => {
     it.each([
         ...PASTED_FORMS,
         'K Q T M 4 8 2 7',
+        'KQTM 4827 🎉',
+        'kqtm 4827?',
+        'try KQTM - 4827 tonight',
         'the code is kqtm 4827, see you',
         'Join Team 2027 with KQTM-4827!',
         'Join TEAM-2027 (code KQTM-4827) by year-2028',

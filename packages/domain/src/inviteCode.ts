@@ -1,5 +1,6 @@
 import { type GameId, getGame } from './games';
 import { normalizeText } from './normalizeText';
+import { EMOJI } from './parser/patterns';
 
 /** I and O are left out because they look like 1 and 0. */
 export const INVITE_CODE_LETTERS = 'ABCDEFGHJKLMNPQRSTUVWXYZ';
@@ -15,16 +16,17 @@ const WORD_END = '(?![A-Z0-9])';
 /** Any letter matches, so that a mistyped code gets "Code not found". */
 const CODE_CHARACTERS_PATTERN = new RegExp(`^[A-Z]{4}${DIGITS}$`);
 
-/** The characters of a code, with only separators and punctuation among them. */
+/** The characters of a code, with only separators, punctuation and emoji among them. */
 const BARE_CODE_PATTERN = new RegExp(
-    String.raw`^(?:[A-Z0-9\s._,!"'“”‘’«»()<>*\x60]|${DASH})*$`
+    String.raw`^(?:[A-Z0-9\s._,!?"'“”‘’«»()<>*\x60]|${DASH}|${EMOJI})*$`,
+    'u'
 );
 
 const LINK = String.raw`/JOIN/([A-Z]{4})(?:${DASH}|%2D|%20)?(${DIGITS})`;
 const LABELLED_CODE = String.raw`\bCODE(?:\sIS)?[:=]?\s?["'“‘*]?([${INVITE_CODE_LETTERS}]{4})\s?${DASH}?\s?(${DIGITS})`;
 
-/** In prose a space is no separator, or "next year 2027" would hold a code. */
-const UNLABELLED_CODE = String.raw`(?<![A-Z0-9/=#@_]|[A-Z0-9][.-])([${INVITE_CODE_LETTERS}]{4})${DASH}?((?=[OIL]{0,3}\d)${DIGITS})(?!${DASH}\w|@)`;
+/** In prose a space alone is no separator, or "next year 2027" would hold a code. */
+const UNLABELLED_CODE = String.raw`(?<![A-Z0-9/=#@_]|[A-Z0-9][.-])([${INVITE_CODE_LETTERS}]{4})(?: ${DASH} |${DASH})?((?=[OIL]{0,3}\d)${DIGITS})(?!${DASH}\w|@)`;
 
 /** In order of priority: a board's name can look like a code. */
 const EMBEDDED_CODE_PATTERNS = [LINK, LABELLED_CODE, UNLABELLED_CODE].map(

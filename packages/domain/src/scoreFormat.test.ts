@@ -1,6 +1,11 @@
 import { expect, it } from 'vitest';
 
-import { describeScore, formatAverage, formatScore } from './scoreFormat';
+import {
+    describeScore,
+    formatAverage,
+    formatAverageLabel,
+    formatScore,
+} from './scoreFormat';
 
 it.each([
     ['wordle', 3, true, '3/6', 'Solved in 3 of 6 guesses'],
@@ -38,4 +43,14 @@ it.each([
     ['crossword', 59.6, '1:00'],
 ] as const)('formats the %s average %d as %s', (gameId, average, text) => {
     expect(formatAverage(gameId, average)).toBe(text);
+});
+
+it.each([
+    ['wordle', 'Avg guesses'],
+    ['connections', 'Avg mistakes'],
+    ['maptap', 'Avg points'],
+    ['crossword', 'Avg time'],
+    ['quordle', 'Avg total'],
+] as const)('labels the %s average "%s"', (gameId, label) => {
+    expect(formatAverageLabel(gameId)).toBe(label);
 });

@@ -13,6 +13,11 @@ export function formatAverage(gameId: GameId, average: number): string {
     return getGame(gameId).unit.formatAverage(average);
 }
 
+/** Names the unit of `formatAverage`: "Avg guesses", "Avg time". */
+export function formatAverageLabel(gameId: GameId): string {
+    return `Avg ${getGame(gameId).unit.name}`;
+}
+
 /** Formats a score for a screen reader: "Solved in 3 of 6 guesses". */
 export function describeScore(
     gameId: GameId,

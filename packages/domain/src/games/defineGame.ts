@@ -3,6 +3,8 @@ import type { ParseFailure, ParseOutcome, Segment } from '../parser/types';
 export type ScoreKind = 'lowerBetter' | 'higherBetter';
 
 export interface ScoreUnit {
+    /** What a value measures, in lower case: "guesses", "points", "time". */
+    name: string;
     formatScore: (value: number, solved: boolean) => string;
     formatAverage: (average: number) => string;
     /** Formats a score for a screen reader. */

@@ -39,3 +39,8 @@ export function getGame(gameId: GameId): Game {
     }
     return game;
 }
+
+/** Drops the article, for use inside a sentence: "your Mini score". */
+export function getGameNoun(gameId: GameId): string {
+    return getGame(gameId).name.replace(/^The /, '');
+}

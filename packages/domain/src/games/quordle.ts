@@ -73,6 +73,7 @@ export const quordle = defineGame({
     dayZeroDate: '2022-01-24',
     resetTimezone: 'local',
     unit: {
+        name: 'total',
         formatScore: (total, solved) => (solved ? String(total) : 'X'),
         formatAverage: formatOneDecimal,
         describeScore: (total, solved) =>

@@ -11,6 +11,7 @@ const UNSOLVED_VALUE = 7;
 export const GUESS_SCORE = String.raw`(?:X|${DASH}?\d{1,3}) ?/ ?\d{1,3}`;
 
 export const SIX_GUESSES_UNIT: ScoreUnit = {
+    name: 'guesses',
     formatScore: (guessCount, solved) =>
         `${solved ? guessCount : 'X'}/${MAX_GUESS_COUNT}`,
     formatAverage: formatOneDecimal,

@@ -39,18 +39,22 @@ it.each(['“💡 Bright ideas”', '“Zip #12”'])(
 
 it.each([
     `${RESULT}\n💡 needed hints for CRANE 💡`,
+    `${RESULT}\n💡💡💡💡 next time`,
     `${RESULT}🎉🎉🎉🎉🎉🎉`,
     `${HEADER}\n💡🔵🔵🟡 the 💡 was CRANE\n🔵💡🔵`,
 ])('keeps only the result of %j', (text) => {
     expect(parseScore(text).rawText).toBe(RESULT);
 });
 
-it.each(['', '🔵🔵🔵🔵\n🔵', '🟡🔵🔵🔵'])(
-    'refuses the unfinished grid %j',
-    (grid) => {
-        expect(parseRefusal(`${HEADER}\n${grid}`).reason).toBe('incomplete');
-    }
-);
+it.each([
+    '',
+    '🔵🔵🔵🔵\n🔵',
+    '🟡🔵🔵🔵',
+    '🔵🔵🟡🔵\n🔵🔵🔵💡',
+    '🔵🔵🟡🔵\n🔵💡',
+])('refuses the unfinished grid %j', (grid) => {
+    expect(parseRefusal(`${HEADER}\n${grid}`).reason).toBe('incomplete');
+});
 
 it('refuses Bonus Strands even with a number', () => {
     expect(parseRefusal(`Bonus ${RESULT}`).message).toBe(

@@ -57,21 +57,19 @@ function findGridEmoji(body: string): {
 
 /**
  * Returns the cells of the full rows and of the shorter row after them. A game
- * ends with a word, so a run of hints alone is from a comment.
+ * ends with a word, so a run of hints alone is from a comment, unless it is a
+ * full row with a word after it.
  */
 function findCells(body: string, palette: Palette): string[] {
-    const runs = findCellRuns(body, palette).filter(
-        (run) =>
-            run.some((cell) => cell !== HINT_EMOJI) ||
-            run.length === COLUMN_COUNT
-    );
+    const hasWord = (run: string[]): boolean =>
+        run.some((cell) => cell !== HINT_EMOJI);
     const isFullRow = (run: string[]): boolean => run.length >= COLUMN_COUNT;
+    const allRuns = findCellRuns(body, palette);
+    const runs = allRuns
+        .slice(0, allRuns.findLastIndex(hasWord) + 1)
+        .filter((run) => hasWord(run) || run.length === COLUMN_COUNT);
     const lastRow = runs[runs.findLastIndex(isFullRow) + 1] ?? [];
-    const cells = [...runs.filter(isFullRow).flat(), ...lastRow];
-    return cells.slice(
-        0,
-        cells.findLastIndex((cell) => cell !== HINT_EMOJI) + 1
-    );
+    return [...runs.filter(isFullRow).flat(), ...lastRow];
 }
 
 function parseResult({ header, body }: Segment): ParseOutcome {
@@ -90,7 +88,8 @@ function parseResult({ header, body }: Segment): ParseOutcome {
     if (
         countCells(spangramEmoji) === 0 ||
         countCells(wordEmoji) < MIN_WORD_COUNT ||
-        wordEmoji === spangramEmoji
+        wordEmoji === spangramEmoji ||
+        cells.at(-1) === HINT_EMOJI
     ) {
         return refuseIncomplete(NAME, 'rows of its grid', puzzleDay);
     }

@@ -12,6 +12,7 @@ export function formatOneDecimal(average: number): string {
 
 export function createPointsUnit(maximumPoints: number): ScoreUnit {
     return {
+        name: 'points',
         formatScore: formatNumber,
         formatAverage: formatNumber,
         describeScore: (points) =>
@@ -22,6 +23,7 @@ export function createPointsUnit(maximumPoints: number): ScoreUnit {
 /** A unit that counts something to avoid, such as mistakes; none is "Perfect". */
 export function createPenaltyUnit(singular: string, plural: string): ScoreUnit {
     return {
+        name: plural,
         formatScore: (count) =>
             count === 0 ? 'Perfect' : formatCount(count, singular, plural),
         formatAverage: formatOneDecimal,
@@ -36,6 +38,7 @@ export function createPenaltyUnit(singular: string, plural: string): ScoreUnit {
 }
 
 export const SECONDS_UNIT: ScoreUnit = {
+    name: 'time',
     formatScore: formatDuration,
     formatAverage: formatDuration,
     describeScore: (seconds) => `Solved in ${describeDuration(seconds)}`,

@@ -1,5 +1,5 @@
 import { getLatestEpochDay, toEpochDay } from '../calendar';
-import { type Game, type GameId, GAMES } from '../games';
+import { type Game, type GameId, GAMES, getGameNoun } from '../games';
 import { countCodePoints, MAX_SHARE_TEXT_LENGTH } from '../limits';
 import { normalizeText } from '../normalizeText';
 import { formatNumber } from '../numberFormat';
@@ -36,25 +36,20 @@ export interface ParsedShareText {
 type GameOutcome = ParseOutcome & { gameId: GameId };
 type GameFailure = ParseFailure & { gameId: GameId };
 
-/** "The Mini" reads as "This Mini result" in a sentence. */
-function getSentenceName(game: Game): string {
-    return game.name.replace(/^The /, '');
-}
-
 function parseSegment(game: Game, segment: Segment): ParseOutcome {
     const outcome = game.parseResult(segment);
     if ('reason' in outcome || outcome.puzzleDay === null) {
         return outcome;
     }
     if (outcome.puzzleDay < 0) {
-        return refuseInvalidDate(getSentenceName(game));
+        return refuseInvalidDate(getGameNoun(game.id));
     }
     // No game releases a puzzle before its date begins at UTC+14: The Mini's
     // earliest release, 18:00 in New York, is 12 hours after that.
     const latestPuzzleDay =
         segment.latestEpochDay - toEpochDay(game.dayZeroDate);
     return outcome.puzzleDay > latestPuzzleDay
-        ? refuseFutureDay(getSentenceName(game))
+        ? refuseFutureDay(getGameNoun(game.id))
         : outcome;
 }
 
@@ -65,7 +60,7 @@ function parseOutcomes(text: string, sharedAt: Date): GameOutcome[] {
             gameId: game.id,
             ...(modeName === undefined
                 ? parseSegment(game, { header, body, latestEpochDay })
-                : refuseOtherMode(getSentenceName(game), modeName)),
+                : refuseOtherMode(getGameNoun(game.id), modeName)),
         })
     );
 
