@@ -1,4 +1,4 @@
-import { QueryClientProvider } from '@tanstack/react-query';
+import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -11,6 +11,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createServices, type Services, ServicesContext } from '@/api/services';
 import { startServices } from '@/api/startServices';
 import { FONT_FILES } from '@/assets/fonts';
+import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import type { Adapters } from '@/platform/adapters';
@@ -34,6 +35,13 @@ function Root({ services }: { services: Services }): ReactNode {
         [services]
     );
 
+    // A cached response can be the cause of a render error, and would repeat it.
+    function discardCache(): void {
+        if (onlineManager.isOnline()) {
+            services.queryClient.removeQueries();
+        }
+    }
+
     if (!isRestored || !(areFontsLoaded || fontError)) {
         return null;
     }
@@ -46,7 +54,9 @@ function Root({ services }: { services: Services }): ReactNode {
                 <KeyboardProvider>
                     <ServicesContext value={services}>
                         <QueryClientProvider client={services.queryClient}>
-                            <RootNavigator />
+                            <ErrorBoundary onReset={discardCache}>
+                                <RootNavigator />
+                            </ErrorBoundary>
                         </QueryClientProvider>
                     </ServicesContext>
                     <ToastHost />

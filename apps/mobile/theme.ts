@@ -1,4 +1,10 @@
-import { StyleSheet, type TextStyle, useColorScheme } from 'react-native';
+import {
+    Platform,
+    StyleSheet,
+    type TextInputProps,
+    type TextStyle,
+    useColorScheme,
+} from 'react-native';
 
 /** Colors that are the same in both themes. */
 export const palette = {
@@ -111,6 +117,21 @@ export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
     const darkStyles = StyleSheet.create(getStyles(darkTheme));
     return function useStyles() {
         return useTheme().isDark ? darkStyles : lightStyles;
+    };
+}
+
+/** The color props of a `TextInput`. */
+export function useInputColors(): TextInputProps {
+    const { colors } = useTheme();
+    return {
+        placeholderTextColor: colors.secondaryText,
+        cursorColor: colors.link,
+        selectionHandleColor: colors.link,
+        // Android paints this color unchanged behind the selected text.
+        selectionColor:
+            Platform.OS === 'android'
+                ? applyOpacity(colors.link, 0.3)
+                : colors.link,
     };
 }
 

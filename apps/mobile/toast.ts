@@ -1,3 +1,4 @@
+import { AccessibilityInfo, Platform } from 'react-native';
 import { toast } from 'sonner-native';
 
 import { playHaptic } from '@/haptics';
@@ -10,16 +11,28 @@ interface ToastOptions {
 /** A toast with an action stays long enough to be read and reached. */
 const ACTION_TOAST_DURATION_MS = 8000;
 
-function addDuration(
-    options?: ToastOptions
-): ToastOptions & { duration?: number } {
-    return options?.action
-        ? { ...options, duration: ACTION_TOAST_DURATION_MS }
-        : { ...options };
+function presentToast(
+    variant: 'info' | 'success' | 'error',
+    message: string,
+    options: ToastOptions = {}
+): void {
+    toast[variant](
+        message,
+        options.action
+            ? { ...options, duration: ACTION_TOAST_DURATION_MS }
+            : options
+    );
+    // A toast is a live region, which only Android announces.
+    if (Platform.OS === 'ios') {
+        AccessibilityInfo.announceForAccessibilityWithOptions(
+            [message, options.description].filter(Boolean).join('\n'),
+            { queue: true }
+        );
+    }
 }
 
 export function showToast(message: string, options?: ToastOptions): void {
-    toast.info(message, addDuration(options));
+    presentToast('info', message, options);
 }
 
 export function showSuccessToast(
@@ -27,12 +40,16 @@ export function showSuccessToast(
     options?: ToastOptions
 ): void {
     playHaptic('success');
-    toast.success(message, addDuration(options));
+    presentToast('success', message, options);
 }
 
 export function showErrorToast(message: string, options?: ToastOptions): void {
     playHaptic('error');
-    toast.error(message, addDuration(options));
+    presentToast('error', message, options);
+}
+
+export function dismissToasts(): void {
+    toast.dismiss();
 }
 
 export function showStorageErrorToast(): void {

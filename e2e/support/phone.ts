@@ -62,6 +62,17 @@ export async function openPhone(
     const page = await context.newPage();
     const pageErrors: Error[] = [];
     page.on('pageerror', (error) => pageErrors.push(error));
+    const allowedHosts = [appUrl, serverUrl].map((url) => new URL(url).host);
+    const foreignUrls: string[] = [];
+    function recordUrl(url: string) {
+        // data: and blob: URLs have no host.
+        const { host } = new URL(url);
+        if (host !== '' && !allowedHosts.includes(host)) {
+            foreignUrls.push(url);
+        }
+    }
+    page.on('request', (request) => recordUrl(request.url()));
+    page.on('websocket', (socket) => recordUrl(socket.url()));
     // A dev preview would reload the page whenever a file is saved.
     await page.routeWebSocket(/\/(hot|message)$/, () => {});
     const devTools = await context.newCDPSession(page);
@@ -103,6 +114,8 @@ export async function openPhone(
     return {
         page,
         pageErrors,
+        /** Requested from any host but the preview and the server. */
+        foreignUrls,
         launch,
         dispatchDevEvent,
         getText,

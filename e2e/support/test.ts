@@ -34,6 +34,7 @@ export const test = base.extend<TestFixtures, { serverUrl: string }>({
         });
         await Promise.all(phones.map((phone) => phone.page.context().close()));
         expect(phones.flatMap((phone) => phone.pageErrors)).toEqual([]);
+        expect(phones.flatMap((phone) => phone.foreignUrls)).toEqual([]);
     },
 });
 

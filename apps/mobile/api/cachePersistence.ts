@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import type { InfiniteData, Query, QueryClient } from '@tanstack/react-query';
 import {
     type PersistedClient,
     type Persister,
     persistQueryClient,
+    persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
 
 import { useTokenStore } from '@/stores/sessionStore';
@@ -79,23 +80,39 @@ export function createCachePersister(): Persister {
     });
 }
 
+const PERSIST_OPTIONS = {
+    buster: CACHE_VERSION,
+    dehydrateOptions: {
+        shouldDehydrateQuery: (query: Query) =>
+            useTokenStore.getState().token !== null &&
+            query.state.data !== undefined &&
+            query.queryKey[0] !== 'notificationPermission' &&
+            query.queryKey[0] !== 'invite',
+    },
+};
+
 /** Restores the cache, then saves every change until `stop` is called. */
 export function persistCache(
     queryClient: QueryClient,
     persister: Persister
 ): { stop: () => void; restored: Promise<void> } {
     const [stop, restored] = persistQueryClient({
+        ...PERSIST_OPTIONS,
         queryClient,
         persister,
         maxAge: Infinity,
-        buster: CACHE_VERSION,
-        dehydrateOptions: {
-            shouldDehydrateQuery: (query) =>
-                useTokenStore.getState().token !== null &&
-                query.state.data !== undefined &&
-                query.queryKey[0] !== 'notificationPermission' &&
-                query.queryKey[0] !== 'invite',
-        },
     });
     return { stop, restored };
+}
+
+/**
+ * Saves without delay. A persister throttles with a timer, and timers stop in
+ * the background, where the system can kill the app.
+ */
+export function flushCache(queryClient: QueryClient): Promise<void> {
+    return persistQueryClientSave({
+        ...PERSIST_OPTIONS,
+        queryClient,
+        persister: createCachePersister(),
+    });
 }

@@ -1,7 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
-import { persistCache } from '@/api/cachePersistence';
+import { flushCache, persistCache } from '@/api/cachePersistence';
 import type { Services } from '@/api/services';
 import { hydrateStores } from '@/stores/registry';
 
@@ -14,6 +14,7 @@ export function startServices(
     onRestored: () => void
 ): () => void {
     const { adapters, queryClient, session, sessionRevoker } = services;
+    let isRestored = false;
     const stopNetwork = adapters.network.subscribe((isOnline) => {
         onlineManager.setOnline(isOnline);
         if (isOnline) {
@@ -24,6 +25,8 @@ export function startServices(
         focusManager.setFocused(state !== 'background');
         if (state === 'active') {
             void sessionRevoker.revokeAll();
+        } else if (state === 'background' && isRestored) {
+            void flushCache(queryClient);
         }
     });
     const cache = persistCache(queryClient, services.persister);
@@ -33,6 +36,7 @@ export function startServices(
         hydrateStores().then(session.restore),
         cache.restored,
     ]).then(() => {
+        isRestored = true;
         void queryClient.invalidateQueries();
         onRestored();
     });

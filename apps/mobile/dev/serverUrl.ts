@@ -7,7 +7,7 @@ export function getDevServerUrl(
     hostname = Constants.expoConfig?.hostUri?.split(':')[0]
 ): string {
     return (
-        process.env.EXPO_PUBLIC_SERVER_URL ??
+        process.env.EXPO_PUBLIC_SERVER_URL ||
         `http://${hostname}:${DEV_SERVER_PORT}`
     );
 }

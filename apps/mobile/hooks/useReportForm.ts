@@ -10,7 +10,6 @@ import { useCreateReport } from '@/api/calls/safetyHooks';
 import { getErrorMessage, hasErrorCode } from '@/api/errors';
 import type { ReportInput, ReportReason } from '@/api/types';
 import { playHaptic } from '@/haptics';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 export interface ReportForm {
     reason: ReportReason | undefined;
@@ -37,7 +36,6 @@ export function useReportForm({
     const [details, setDetails] = useState('');
     const [sendError, setSendError] = useState<string | null>(null);
     const [isMessageDeleted, setIsMessageDeleted] = useState(false);
-    useAnnouncement(sendError ?? '');
 
     const detailsLength = countCodePoints(details.trim());
     const detailsError =

@@ -1,6 +1,7 @@
 import {
     formatActivityTime,
     formatPuzzleDay,
+    formatTime,
     getCurrentPuzzleDay,
 } from '@/lib/dates';
 
@@ -31,4 +32,24 @@ it.each([
     expect(formatActivityTime(timestamp, new Date('2027-01-10T12:00:00'))).toBe(
         expected
     );
+});
+
+it('formats a time in the new zone after the zone changes', () => {
+    const { DateTimeFormat } = Intl;
+    formatTime('2027-01-10T12:00:00Z');
+    const spies = [
+        jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(-345),
+        jest.spyOn(Intl, 'DateTimeFormat').mockImplementation(
+            (_locale, options) =>
+                new DateTimeFormat('en-GB', {
+                    ...options,
+                    timeZone: 'Asia/Kathmandu',
+                })
+        ),
+    ];
+
+    const time = formatTime('2027-01-10T12:00:00Z');
+
+    spies.forEach((spy) => spy.mockRestore());
+    expect(time).toBe('17:45');
 });

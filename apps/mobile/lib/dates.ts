@@ -6,15 +6,28 @@ import {
 } from '@daymedal/domain';
 import dayjs from 'dayjs';
 
-// Building a formatter is slow on Hermes, and lists format a time per row.
-const timeFormat = new Intl.DateTimeFormat(undefined, {
-    hour: 'numeric',
-    minute: '2-digit',
-});
+const timeFormatsByOffset = new Map<number, Intl.DateTimeFormat>();
+
+/**
+ * Building a formatter is slow on Hermes, and lists format a time per row. A
+ * formatter keeps the time zone it was built in, so each UTC offset has its own.
+ */
+function getTimeFormat(date: Date): Intl.DateTimeFormat {
+    const offset = date.getTimezoneOffset();
+    const timeFormat =
+        timeFormatsByOffset.get(offset) ??
+        new Intl.DateTimeFormat(undefined, {
+            hour: 'numeric',
+            minute: '2-digit',
+        });
+    timeFormatsByOffset.set(offset, timeFormat);
+    return timeFormat;
+}
 
 /** Formats a timestamp on the phone's 12-hour or 24-hour clock. */
 export function formatTime(timestamp: string): string {
-    return timeFormat.format(new Date(timestamp));
+    const date = new Date(timestamp);
+    return getTimeFormat(date).format(date);
 }
 
 /** Names `date` relative to `today`: "Today", "Yesterday", "Fri, Jan 8". */

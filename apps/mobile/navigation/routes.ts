@@ -2,6 +2,8 @@ import type { GameId } from '@daymedal/domain';
 import { createNavigationContainerRef } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import { closeOpenSheet } from '@/stores/openSheetsStore';
+
 export type RouteParams = {
     SignIn: undefined;
     VerifyCode: { email: string };
@@ -25,6 +27,7 @@ export type RouteParams = {
     Passkeys: undefined;
     BlockedMembers: undefined;
     Privacy: undefined;
+    Licenses: undefined;
     DeleteAccount: undefined;
 };
 
@@ -43,11 +46,7 @@ type RouteEntry = {
     [Name in keyof RouteParams]: { name: Name; params: RouteParams[Name] };
 }[keyof RouteParams];
 
-/**
- * Replaces everything above Home with `routes`, closing any modal: a screen
- * pushed over a modal would be presented inside it on iOS.
- */
-export function openAboveHome(...routes: RouteEntry[]): void {
+function resetAboveHome(routes: RouteEntry[]): void {
     // Keeping the keys of Home and of its drawer's screen keeps both mounted.
     const home = navigationRef.getRootState()?.routes[0];
     const state = {
@@ -57,4 +56,13 @@ export function openAboveHome(...routes: RouteEntry[]): void {
         index: routes.length,
         routes: [{ key: home?.key, name: 'Home', state }, ...routes],
     });
+}
+
+/**
+ * Replaces everything above Home with `routes`, closing any modal or sheet. On
+ * iOS a screen pushed over a modal is presented inside it, and a sheet is a
+ * native window that would cover the new screen.
+ */
+export function openAboveHome(...routes: RouteEntry[]): void {
+    closeOpenSheet(() => resetAboveHome(routes));
 }

@@ -34,7 +34,7 @@ export function usePermissionPrompt(): void {
         subscribeToNavigation,
         isLeaderboardOnTop
     );
-    const isSheetOpen = useOpenSheetsStore((state) => state.count > 0);
+    const isSheetOpen = useOpenSheetsStore((state) => state.sheets.length > 0);
     const isInForeground = useIsInForeground();
 
     const isNeeded =

@@ -3,6 +3,7 @@ import { getCalendars } from 'expo-localization';
 import { io } from 'socket.io-client';
 
 import type { Adapters } from '@/platform/adapters';
+import { PhoneChatList } from '@/platform/chatList';
 import { phoneClipboard } from '@/platform/clipboard';
 import { getInstallReferrer } from '@/platform/installReferrer';
 import { phoneLinks } from '@/platform/links';
@@ -15,7 +16,9 @@ import { openShareSheet } from '@/platform/shareSheet';
 import { phoneTimePicker } from '@/platform/timePicker';
 import { createSecureTokenStore } from '@/platform/tokenStore';
 
-export function createPhoneAdapters(serverUrl: string): Adapters {
+export function createPhoneAdapters(configuredUrl: string): Adapters {
+    // Paths are appended to it.
+    const serverUrl = configuredUrl.trim().replace(/\/+$/, '');
     return {
         serverUrl,
         sendHttpRequest: getAdapter('xhr'),
@@ -30,6 +33,7 @@ export function createPhoneAdapters(serverUrl: string): Adapters {
         links: phoneLinks,
         notifications: createPhoneNotifications(),
         timePicker: phoneTimePicker,
+        ChatList: PhoneChatList,
         ShareReceiver: PhoneShareReceiver,
         getInstallReferrer,
         openShareSheet,

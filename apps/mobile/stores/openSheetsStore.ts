@@ -1,12 +1,29 @@
 import { create } from 'zustand';
 
-export const useOpenSheetsStore = create<{ count: number }>(() => ({
-    count: 0,
-}));
+type CloseSheet = (onHidden?: () => void) => void;
 
-/** Counts a sheet as open until the returned function is called. */
-export function registerOpenSheet(): () => void {
-    useOpenSheetsStore.setState(({ count }) => ({ count: count + 1 }));
+export const useOpenSheetsStore = create<{ sheets: { close: CloseSheet }[] }>(
+    () => ({ sheets: [] })
+);
+
+/** Lists a sheet as open until the returned function is called. */
+export function registerOpenSheet(close: CloseSheet): () => void {
+    const sheet = { close };
+    useOpenSheetsStore.setState(({ sheets }) => ({
+        sheets: [...sheets, sheet],
+    }));
     return () =>
-        useOpenSheetsStore.setState(({ count }) => ({ count: count - 1 }));
+        useOpenSheetsStore.setState(({ sheets }) => ({
+            sheets: sheets.filter((other) => other !== sheet),
+        }));
+}
+
+/** Calls `onHidden` once the open sheet is gone, or at once if there is none. */
+export function closeOpenSheet(onHidden: () => void): void {
+    const sheet = useOpenSheetsStore.getState().sheets.at(-1);
+    if (sheet) {
+        sheet.close(onHidden);
+    } else {
+        onHidden();
+    }
 }

@@ -17,6 +17,9 @@ jest.mock(
 jest.mock('react-native-drawer-layout', () =>
     require('@/tests/support/fakeDrawerLayout')
 );
+jest.mock('react-native/Libraries/Modal/Modal', () =>
+    require('@/tests/support/fakeModal')
+);
 // A rendered scroll view has no native tag whose offset could be observed.
 jest.mock('react-native-reanimated', () => {
     const reanimated = jest.requireActual('react-native-reanimated');

@@ -1,37 +1,20 @@
-import type { UserEvents } from '@daymedal/domain';
-import {
-    focusManager,
-    onlineManager,
-    type QueryClient,
-} from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { queryKeys } from '@/api/queryKeys';
+import { subscribeToBoardChanges } from '@/api/realtime/boardChanges';
 import { useServices } from '@/api/services';
-
-function invalidateBoard(
-    queryClient: QueryClient,
-    { boardId, change }: UserEvents['board:changed']
-): void {
-    const affectsHistory = change === 'members' || change === 'visibility';
-    void queryClient.invalidateQueries({ queryKey: queryKeys.home() });
-    void queryClient.invalidateQueries({
-        queryKey: queryKeys.standings(boardId),
-    });
-    // An open chat merges ordinary activity from its own events.
-    void queryClient.invalidateQueries({
-        queryKey: queryKeys.messages(boardId),
-        refetchType: affectsHistory ? 'active' : 'none',
-    });
-}
 
 /** Keeps the socket connected and the cache current while a user is signed in. */
 export function useRealtimeConnection(): void {
     const { realtime, queryClient } = useServices();
 
     useEffect(() => {
-        function connectIfAvailable(): void {
-            if (onlineManager.isOnline() && focusManager.isFocused()) {
+        function updateConnection(): void {
+            if (!onlineManager.isOnline()) {
+                // A socket whose network is gone counts as connected until its
+                // ping times out, which would delay the reconnection.
+                realtime.disconnect();
+            } else if (focusManager.isFocused()) {
                 realtime.connect();
             }
         }
@@ -45,11 +28,9 @@ export function useRealtimeConnection(): void {
                         cancelRefetch: false,
                     })
             ),
-            realtime.subscribe('board:changed', (event) =>
-                invalidateBoard(queryClient, event)
-            ),
-            onlineManager.subscribe(connectIfAvailable),
-            focusManager.subscribe(connectIfAvailable),
+            subscribeToBoardChanges(realtime, queryClient),
+            onlineManager.subscribe(updateConnection),
+            focusManager.subscribe(updateConnection),
         ];
         realtime.connect();
 

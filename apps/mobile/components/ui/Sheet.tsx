@@ -1,5 +1,12 @@
-import { type ReactNode, useEffect } from 'react';
-import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import { type ReactNode, useEffect, useState } from 'react';
+import {
+    Keyboard,
+    Platform,
+    Pressable,
+    ScrollView,
+    useWindowDimensions,
+    View,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +14,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { SheetControls } from '@/hooks/useSheet';
 import { registerOpenSheet } from '@/stores/openSheetsStore';
 import { createStyles, durations, radius, spacing } from '@/theme';
+
+/** A finger that moves less than this still presses the button under it. */
+const MIN_SWIPE_DISTANCE = 12;
 
 interface SheetProps {
     sheet: SheetControls;
@@ -19,20 +29,36 @@ export function Sheet({ sheet, children }: SheetProps): ReactNode {
     const insets = useSafeAreaInsets();
     const window = useWindowDimensions();
     const isMotionReduced = useReducedMotion();
-    const dismiss = (): void => sheet.close();
+    const [viewportHeight, setViewportHeight] = useState(0);
+    const [contentHeight, setContentHeight] = useState(0);
+    const isScrollable = contentHeight - viewportHeight > 1;
+    const { isOpen, close, handleHidden } = sheet;
+    // On iOS `onModalHide` fires while the native modal is still presented.
+    const hiddenEventProps =
+        Platform.OS === 'ios'
+            ? { onDismiss: handleHidden }
+            : { onModalHide: handleHidden };
 
     useEffect(
-        () => (sheet.isOpen ? registerOpenSheet() : undefined),
-        [sheet.isOpen]
+        () => (isOpen ? registerOpenSheet(close) : undefined),
+        [isOpen, close]
     );
+
+    function dismiss(): void {
+        // Closing a second time would discard the action that was chosen.
+        if (isOpen) {
+            close();
+        }
+    }
 
     return (
         <Modal
-            isVisible={sheet.isOpen}
+            isVisible={isOpen}
             onBackButtonPress={dismiss}
             onSwipeComplete={dismiss}
             onAccessibilityEscape={dismiss}
-            onModalHide={sheet.handleHidden}
+            onModalWillShow={() => Keyboard.dismiss()}
+            {...hiddenEventProps}
             customBackdrop={
                 <Pressable
                     role="button"
@@ -45,7 +71,8 @@ export function Sheet({ sheet, children }: SheetProps): ReactNode {
             // Any other value makes the backdrop flash as the sheet closes.
             backdropTransitionOutTiming={1}
             swipeDirection="down"
-            propagateSwipe
+            propagateSwipe={isScrollable}
+            panResponderThreshold={MIN_SWIPE_DISTANCE}
             animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
             animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
             animationInTiming={durations.medium}
@@ -58,12 +85,31 @@ export function Sheet({ sheet, children }: SheetProps): ReactNode {
                 <View style={styles.handle} />
                 <ScrollView
                     bounces={false}
-                    contentContainerStyle={[
-                        styles.content,
-                        { paddingBottom: Math.max(insets.bottom, spacing.lg) },
-                    ]}
+                    scrollEnabled={isScrollable}
+                    keyboardShouldPersistTaps="handled"
+                    onLayout={(event) =>
+                        setViewportHeight(event.nativeEvent.layout.height)
+                    }
+                    onContentSizeChange={(_width, height) =>
+                        setContentHeight(height)
+                    }
                 >
-                    {children}
+                    <View
+                        // The modal's swipe responder takes every touch that
+                        // no child takes, and that blocks native scrolling.
+                        onStartShouldSetResponder={() => isScrollable}
+                        style={[
+                            styles.content,
+                            {
+                                paddingBottom: Math.max(
+                                    insets.bottom,
+                                    spacing.lg
+                                ),
+                            },
+                        ]}
+                    >
+                        {children}
+                    </View>
                 </ScrollView>
             </View>
         </Modal>

@@ -2,6 +2,7 @@ import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import {
     createStyles,
     fonts,
@@ -10,7 +11,7 @@ import {
     sizes,
     spacing,
     typography,
-    useTheme,
+    useInputColors,
 } from '@/theme';
 
 interface TextFieldProps extends Omit<
@@ -31,8 +32,9 @@ export function TextField({
     ...inputProps
 }: TextFieldProps): ReactNode {
     const styles = useStyles();
-    const { colors } = useTheme();
+    const inputColors = useInputColors();
     const [isFocused, setIsFocused] = useState(false);
+    useAnnouncement(error ?? '');
 
     return (
         <View style={styles.field}>
@@ -54,8 +56,7 @@ export function TextField({
             <TextInput
                 aria-label={label}
                 maxFontSizeMultiplier={MAX_FONT_SCALE}
-                placeholderTextColor={colors.secondaryText}
-                selectionColor={colors.link}
+                {...inputColors}
                 onFocus={() => setIsFocused(true)}
                 onBlur={() => setIsFocused(false)}
                 style={[
@@ -71,7 +72,6 @@ export function TextField({
                     variant="callout"
                     color="danger"
                     role="alert"
-                    aria-live="polite"
                     style={styles.error}
                 >
                     {error}

@@ -1,8 +1,26 @@
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 import { Toaster } from 'sonner-native';
 
 import { Icon } from '@/components/ui/Icon';
-import { createStyles, radius, spacing, typography, useTheme } from '@/theme';
+import {
+    createStyles,
+    MAX_FONT_SCALE,
+    radius,
+    spacing,
+    typography,
+    useTheme,
+} from '@/theme';
+
+/** Above native modals. By default it hides the screen from VoiceOver. */
+function IosOverlay({ children }: { children: ReactNode }): ReactNode {
+    return (
+        <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+            {children}
+        </FullWindowOverlay>
+    );
+}
 
 export function ToastHost(): ReactNode {
     const styles = useStyles();
@@ -10,6 +28,10 @@ export function ToastHost(): ReactNode {
     return (
         <Toaster
             theme={isDark ? 'dark' : 'light'}
+            ToasterOverlayWrapper={
+                Platform.OS === 'ios' ? IosOverlay : undefined
+            }
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             icons={{
                 success: <Icon name="check-circle" color="link" />,
                 error: <Icon name="alert-circle" color="danger" />,

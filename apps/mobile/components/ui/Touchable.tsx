@@ -28,6 +28,8 @@ export function Touchable({
     feedback = 'scale',
     longPressLabel,
     onLongPress,
+    onPressIn,
+    onPressOut,
     style,
     ...props
 }: TouchableProps): ReactNode {
@@ -44,8 +46,14 @@ export function Touchable({
             }
             onAccessibilityAction={onLongPress}
             onLongPress={onLongPress}
-            onPressIn={() => setIsPressed(true)}
-            onPressOut={() => setIsPressed(false)}
+            onPressIn={(event) => {
+                setIsPressed(true);
+                onPressIn?.(event);
+            }}
+            onPressOut={(event) => {
+                setIsPressed(false);
+                onPressOut?.(event);
+            }}
             style={[
                 style,
                 isPressed && styles[feedback],
