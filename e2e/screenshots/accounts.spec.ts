@@ -45,6 +45,36 @@ test('Sign-in and the code screen', async ({ openPhone }) => {
     await phone.capture('sign-in-code-refused');
 });
 
+test('Sign-in with an invite and a shared score', async ({
+    createAccount,
+    openPhone,
+}) => {
+    const maya = await createAccount('Maya');
+    const board = await maya.createBoard();
+    const phone = await openPhone({ link: board.inviteUrl });
+    await phone.expectText('You’re invited to Family');
+    await phone.dispatchDevEvent(
+        'dev:share',
+        createWordleText(await maya.getToday(), 3)
+    );
+    await phone.expectText('Posts once you’re signed in');
+    await phone.capture('sign-in-invited-with-score');
+
+    await phone.page.route('**/auth/code', (route) =>
+        route.fulfill({
+            status: 429,
+            json: {
+                code: 'tooManySignInCodes',
+                message: 'Too many codes requested. Try again in an hour.',
+            },
+        })
+    );
+    await phone.page.getByLabel('Email address').fill(createEmail('Alex'));
+    await phone.pressButton('Email me a code');
+    await phone.expectText('I already have a code');
+    await phone.capture('sign-in-rate-limited');
+});
+
 test('Setup', async ({ openPhone }) => {
     const phone = await openPhone();
     await signInThroughUi(phone, createEmail('Alex'));
@@ -65,7 +95,7 @@ test('Setup', async ({ openPhone }) => {
 
     await phone.page.evaluate(() => localStorage.removeItem('dev.denyPhotos'));
     await pickPhotoThroughUi(phone, Buffer.from('Not an image'));
-    await phone.expectText(/^We couldn’t read that as a photo/);
+    await phone.expectText('Couldn’t read that photo. Pick another.');
     await phone.capture('setup-photo-unreadable');
 
     await pickPhotoThroughUi(phone, await createPhotoFile());
@@ -113,8 +143,19 @@ test('Settings', async ({ createAccount, openPhone }) => {
     await phone.expectText('Alexandria Wolfeschlegelsteinh');
     await phone.capture('settings-long-name');
 
+    await phone.pressButton('Icon');
+    await phone.page.getByRole('radio', { name: 'Frog', exact: true }).click();
+    await phone.page.evaluate('navigationRef.goBack()');
+    await phone.expectText('Discard your new icon?');
+    await phone.capture('settings-icon-discard');
+    await phone.pressButton('Discard');
+
     await phone.pressButton('Privacy');
     await phone.capture('settings-privacy');
+
+    await phone.pressButton(/Licenses/);
+    await phone.expectText('Bricolage Grotesque');
+    await phone.capture('settings-licenses');
 
     await phone.navigate('DeleteAccount');
     await phone.capture('settings-delete-account');

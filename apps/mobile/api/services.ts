@@ -33,14 +33,23 @@ export interface Services {
 export function createServices(adapters: Adapters): Services {
     const queryClient = createQueryClient();
     const persister = createCachePersister();
-    const session = createSessionManager(adapters, queryClient, persister);
-    const api = createApiClient(adapters, session.expire);
+    const api = createApiClient(adapters, () => session.expire());
+    const sessionRevoker = createSessionRevoker(
+        adapters.signedOutTokenStore,
+        api
+    );
+    const session = createSessionManager(
+        adapters,
+        queryClient,
+        persister,
+        sessionRevoker
+    );
     return {
         adapters,
         api,
         realtime: createRealtimeClient(adapters, session.expire),
         session,
-        sessionRevoker: createSessionRevoker(adapters.signedOutTokenStore, api),
+        sessionRevoker,
         queryClient,
         persister,
     };

@@ -1,11 +1,12 @@
-import type { QueryClient } from '@tanstack/react-query';
+import { onlineManager, type QueryClient } from '@tanstack/react-query';
 import type { Persister } from '@tanstack/react-query-persist-client';
 
+import type { SessionRevoker } from '@/api/sessionRevoker';
 import type { Session } from '@/api/types';
 import type { Adapters } from '@/platform/adapters';
 import { resetAccountStores } from '@/stores/registry';
 import { setUser, useTokenStore, useUserStore } from '@/stores/sessionStore';
-import { showToast } from '@/toast';
+import { dismissToasts, showToast } from '@/toast';
 
 /** Keeps the token, the user and the account's data on this phone in step. */
 export interface SessionManager {
@@ -14,22 +15,28 @@ export interface SessionManager {
     start: (session: Session) => Promise<void>;
     /** Returns to Sign-in, keeping unsent posts for the same user. */
     expire: () => void;
-    /** Removes everything of the account from this phone. */
-    end: () => Promise<void>;
-    /** Calls `end` once `request`, which deletes the session, has succeeded. */
+    /**
+     * Removes everything of the account from this phone. Works offline: the
+     * server's session is revoked on the next connection.
+     */
+    signOut: () => Promise<void>;
+    /** Removes the same once `request`, which deletes the session, succeeds. */
     endAfter: (request: () => Promise<unknown>) => Promise<void>;
 }
 
 export function createSessionManager(
-    { tokenStore, photos }: Adapters,
+    { tokenStore, photos, notifications }: Adapters,
     queryClient: QueryClient,
-    persister: Persister
+    persister: Persister,
+    sessionRevoker: SessionRevoker
 ): SessionManager {
     let isEnding = false;
     let isExpiryDeferred = false;
 
     async function clearTokenAndCaches(): Promise<void> {
         useTokenStore.setState({ token: null });
+        // A toast's action would open a screen that no longer exists.
+        dismissToasts();
         // The callbacks of a write still in flight would put this account's
         // data back, even after another account has signed in.
         for (const mutation of queryClient.getMutationCache().getAll()) {
@@ -59,10 +66,13 @@ export function createSessionManager(
 
     return {
         async restore() {
-            // The iOS keychain survives uninstalling; the stored user does not.
+            const token = await tokenStore.read();
             if (useUserStore.getState().user) {
-                useTokenStore.setState({ token: await tokenStore.read() });
-            } else {
+                useTokenStore.setState({ token });
+            } else if (token) {
+                // The iOS keychain survives uninstalling; the stored user does
+                // not. Until it is revoked, the session keeps its push token.
+                await sessionRevoker.enqueue(token);
                 await tokenStore.clear();
             }
         },
@@ -76,7 +86,20 @@ export function createSessionManager(
             useTokenStore.setState({ token });
         },
         expire,
-        end,
+        async signOut() {
+            const { token } = useTokenStore.getState();
+            // The server keeps pushing until the app next runs online.
+            if (!onlineManager.isOnline()) {
+                notifications.unregister().catch(() => undefined);
+            }
+            try {
+                if (token) {
+                    await sessionRevoker.enqueue(token);
+                }
+            } finally {
+                await end();
+            }
+        },
         async endAfter(request) {
             isEnding = true;
             try {

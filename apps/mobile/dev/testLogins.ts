@@ -27,7 +27,7 @@ export async function signInAs(
     email: string
 ): Promise<void> {
     // Ended first, so that the previous user's screens unmount meanwhile.
-    await session.end();
+    await session.signOut();
     await session.start(
         (await api.post<Session>('/dev/sessions', { email })).data
     );

@@ -20,14 +20,16 @@ export interface IconForm {
     /** From 0 to 1 during an upload, otherwise null. */
     uploadProgress: number | null;
     error: string | null;
+    hasChanges: boolean;
     isSaving: boolean;
+    isSaved: boolean;
     selectIcon: (iconId: number) => void;
     selectColor: (iconColor: ProfileColor) => void;
     pickPhoto: () => Promise<void>;
     submit: () => void;
 }
 
-export function useIconForm(onSaved?: () => void): IconForm {
+export function useIconForm(): IconForm {
     const { adapters } = useServices();
     const user = useUser();
     const [iconId, setIconId] = useState(
@@ -40,8 +42,14 @@ export function useIconForm(onSaved?: () => void): IconForm {
     const [isPhotoAccessDenied, setIsPhotoAccessDenied] = useState(false);
     const [uploadProgress, setUploadProgress] = useState(0);
     const [error, setError] = useState<string | null>(null);
+    const [isSaved, setIsSaved] = useState(false);
     const update = useUpdateUser();
     const upload = useUploadPhoto(setUploadProgress);
+    const isIconChanged =
+        photoUrl !== user.photoUrl ||
+        iconId !== user.iconId ||
+        iconColor !== user.iconColor;
+    const hasChanges = pickedPhoto !== null || (!photoUrl && isIconChanged);
 
     function showError(message: string): void {
         playHaptic('error');
@@ -71,7 +79,9 @@ export function useIconForm(onSaved?: () => void): IconForm {
         isPhotoAccessDenied,
         uploadProgress: upload.isPending ? uploadProgress : null,
         error,
+        hasChanges,
         isSaving: update.isPending || upload.isPending,
+        isSaved,
         selectIcon,
         selectColor(nextIconColor) {
             switchToIcon();
@@ -84,23 +94,23 @@ export function useIconForm(onSaved?: () => void): IconForm {
             setIsPickingPhoto(false);
             setIsPhotoAccessDenied(result === 'denied');
             if (result === null) {
-                showError('We couldn’t read that as a photo. Pick another.');
+                showError('Couldn’t read that photo. Pick another.');
             } else if (typeof result !== 'string') {
                 setPickedPhoto(result);
             }
         },
         submit() {
             const callbacks = {
-                onSuccess: onSaved,
+                onSuccess: () => setIsSaved(true),
                 onError: (cause: Error) => showError(getErrorMessage(cause)),
             };
             setError(null);
             if (pickedPhoto) {
                 upload.mutate(pickedPhoto, callbacks);
-            } else if (photoUrl) {
-                onSaved?.();
-            } else {
+            } else if (hasChanges) {
                 update.mutate({ iconId, iconColor }, callbacks);
+            } else {
+                setIsSaved(true);
             }
         },
     };

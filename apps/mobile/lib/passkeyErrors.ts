@@ -1,9 +1,12 @@
+/** On iOS, react-native-passkeys refuses without Face ID or Touch ID. */
+export const PASSKEY_REQUIREMENTS =
+    'face or fingerprint unlock and a password manager';
+
 export const PASSKEY_FAILURE_MESSAGES = {
     cancelled: null,
     noCredentials:
         'There’s no Daymedal passkey on this phone. Sign in with your email, then add one in Settings.',
-    unavailable:
-        'Passkeys aren’t working on this phone. Check that it has a screen lock and a password manager turned on.',
+    unavailable: `Passkeys aren’t working on this phone. Turn on ${PASSKEY_REQUIREMENTS}, or use your email.`,
 };
 
 export type PasskeyFailure = keyof typeof PASSKEY_FAILURE_MESSAGES;

@@ -9,6 +9,8 @@ describe('readSignInCode', () => {
         ['a code with a dash', '', ' 123–456\n', '123456'],
         ['digits spaced one by one', '', '1 2 3 4 5 6', '123456'],
         ['full-width digits', '', '１２３４５６', '123456'],
+        ['Arabic digits', '12', '12٣٤', '1234'],
+        ['Persian digits', '', '۰۱۲۷۸۹', '012789'],
         ['a sentence', '', 'Valid for 10 minutes: 012345.', '012345'],
         ['a paste after typed digits', '98', '98123456', '123456'],
         ['a paste after a complete code', '111111', '111111222 333', '222333'],

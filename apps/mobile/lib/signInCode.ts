@@ -1,6 +1,17 @@
 import { SIGN_IN_CODE_LENGTH } from '@daymedal/domain';
 
 const WHOLE_CODE = /(?<!\d)\d{3}[\s\p{Pd}]?\d{3}(?!\d)/u;
+/** The number pad of an Arabic or Persian keyboard types these. */
+const EASTERN_ARABIC_DIGIT = /[\u0660-\u0669\u06F0-\u06F9]/g;
+
+function normalizeDigits(text: string): string {
+    // The last hexadecimal digit of each code point is its value.
+    return text
+        .normalize('NFKC')
+        .replace(EASTERN_ARABIC_DIGIT, (digit) =>
+            String(digit.charCodeAt(0) % 16)
+        );
+}
 
 function keepDigits(text: string): string {
     return text.replace(/\D/g, '');
@@ -12,7 +23,7 @@ function keepDigits(text: string): string {
  * starts a new one.
  */
 export function readSignInCode(previousCode: string, text: string): string {
-    const normalizedText = text.normalize('NFKC');
+    const normalizedText = normalizeDigits(text);
     const insertedText = normalizedText.startsWith(previousCode)
         ? normalizedText.slice(previousCode.length)
         : normalizedText;

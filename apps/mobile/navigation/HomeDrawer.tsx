@@ -9,14 +9,15 @@ import { HomeScreen } from '@/screens/HomeScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
 import { sizes, useTheme } from '@/theme';
 
-const MAX_DRAWER_WIDTH = 320;
+/** At the default text size; larger text widens the drawer. */
+const DRAWER_WIDTH = 320;
 
 const Drawer = createDrawerNavigator<{ HomeContent: undefined }>();
 
 /** Wraps Home alone, so its swipe never competes with another screen's. */
 export function HomeDrawer(): ReactNode {
     const { colors } = useTheme();
-    const { width } = useWindowDimensions();
+    const { width, fontScale } = useWindowDimensions();
     return (
         <Drawer.Navigator
             drawerContent={({ state }) => (
@@ -31,7 +32,7 @@ export function HomeDrawer(): ReactNode {
                 overlayAccessibilityLabel: 'Close settings',
                 drawerStyle: {
                     width: Math.min(
-                        MAX_DRAWER_WIDTH,
+                        DRAWER_WIDTH * Math.max(fontScale, 1),
                         width - sizes.touchTarget
                     ),
                     backgroundColor: colors.background,

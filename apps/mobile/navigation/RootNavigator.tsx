@@ -19,6 +19,7 @@ import { IconPickerScreen } from '@/screens/IconPickerScreen';
 import { InviteScreen } from '@/screens/InviteScreen';
 import { JoinScreen } from '@/screens/JoinScreen';
 import { LeaderboardScreen } from '@/screens/LeaderboardScreen';
+import { LicensesScreen } from '@/screens/LicensesScreen';
 import { MemberStatsScreen } from '@/screens/MemberStatsScreen';
 import { NewBoardScreen } from '@/screens/NewBoardScreen';
 import { PasskeysScreen } from '@/screens/PasskeysScreen';
@@ -140,6 +141,11 @@ export function RootNavigator(): ReactNode {
                                     name="Privacy"
                                     component={PrivacyScreen}
                                     options={{ title: 'Privacy' }}
+                                />
+                                <Stack.Screen
+                                    name="Licenses"
+                                    component={LicensesScreen}
+                                    options={{ title: 'Licenses' }}
                                 />
                                 <Stack.Screen
                                     name="DeleteAccount"

@@ -60,6 +60,16 @@ it.each([
     }
 );
 
+it('reads a granted permission with notifications turned off as denied', async () => {
+    library.getPermissionsAsync.mockResolvedValue({
+        status: 'denied',
+        granted: true,
+        canAskAgain: true,
+    });
+
+    expect(await createPhoneNotifications().getPermission()).toBe('denied');
+});
+
 it('has created the channel on Android when it requests permission', async () => {
     let channelIds: string[] | undefined;
     library.requestPermissionsAsync.mockImplementation(async () => {

@@ -31,6 +31,8 @@ export interface NotificationsAdapter {
     /** Needs the network, but no permission. */
     getPushToken(): Promise<PushToken>;
     subscribeToPushToken(onToken: (pushToken: PushToken) => void): () => void;
+    /** Stops pushes until `getPushToken`; Android rejects while offline. */
+    unregister(): Promise<void>;
     /** Without a filter, nothing is displayed while the app is in front. */
     setForegroundFilter(
         shouldDisplay: (target: NotificationTarget | null) => boolean
@@ -51,15 +53,20 @@ async function createAndroidChannel(): Promise<void> {
     }
 }
 
-/** Android 13 reports 'denied' before it has asked, so `canAskAgain` decides. */
+/**
+ * Android 13 reports 'denied' before it has asked, so `canAskAgain` decides. It
+ * also does for a `granted` permission of an app whose notifications are off,
+ * which no prompt can change.
+ */
 function toPermission({
     status,
+    granted,
     canAskAgain,
 }: Notifications.NotificationPermissionsStatus): NotificationPermission {
     if (status === Notifications.PermissionStatus.GRANTED) {
         return 'granted';
     }
-    return canAskAgain ? 'requestable' : 'denied';
+    return canAskAgain && !granted ? 'requestable' : 'denied';
 }
 
 function toPushToken({ type, data }: Notifications.DevicePushToken): PushToken {
@@ -139,6 +146,7 @@ export function createPhoneNotifications(): NotificationsAdapter {
             );
             return () => subscription.remove();
         },
+        unregister: Notifications.unregisterForNotificationsAsync,
         setForegroundFilter(shouldDisplay) {
             Notifications.setNotificationHandler({
                 handleNotification(notification) {

@@ -34,6 +34,9 @@ export function PasskeysScreen(): ReactNode {
             {passkeysQuery.data ? (
                 <PasskeyList
                     passkeys={passkeysQuery.data}
+                    removingPasskeyId={
+                        deletePasskey.isPending ? deletePasskey.variables : null
+                    }
                     onRemove={removeSheet.open}
                 />
             ) : (

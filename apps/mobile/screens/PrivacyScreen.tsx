@@ -1,13 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { useServices } from '@/api/services';
-import { LICENSES } from '@/assets/licenses';
 import { RowGroup } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
 import { Row, type RowProps } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
-import { Section } from '@/components/ui/Section';
-import { showErrorToast } from '@/toast';
+import type { ScreenProps } from '@/navigation/routes';
 
 const STATEMENTS: RowProps[] = [
     {
@@ -40,15 +36,9 @@ const STATEMENTS: RowProps[] = [
     },
 ];
 
-export function PrivacyScreen(): ReactNode {
-    const { links } = useServices().adapters;
-
-    function openLicense(url: string): void {
-        links
-            .openUrl(url)
-            .catch(() => showErrorToast('Couldn’t open the license.'));
-    }
-
+export function PrivacyScreen({
+    navigation,
+}: ScreenProps<'Privacy'>): ReactNode {
     return (
         <Screen>
             <RowGroup>
@@ -56,25 +46,15 @@ export function PrivacyScreen(): ReactNode {
                     <Row key={statement.title} isEmphasized {...statement} />
                 ))}
             </RowGroup>
-            <Section title="Licenses">
-                <RowGroup>
-                    {LICENSES.map(({ name, notice, url }) => (
-                        <Row
-                            key={name}
-                            title={name}
-                            subtitle={notice}
-                            trailing={
-                                <Icon
-                                    name="open-in-new"
-                                    size={18}
-                                    color="secondaryText"
-                                />
-                            }
-                            onPress={() => openLicense(url)}
-                        />
-                    ))}
-                </RowGroup>
-            </Section>
+            <RowGroup>
+                <Row
+                    title="Licenses"
+                    subtitle="Fonts, icons and open-source software"
+                    icon="file-document-outline"
+                    hasChevron
+                    onPress={() => navigation.navigate('Licenses')}
+                />
+            </RowGroup>
         </Screen>
     );
 }

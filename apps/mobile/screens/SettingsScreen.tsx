@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useSignOut } from '@/api/calls/authHooks';
 import { useHomeQuery } from '@/api/calls/homeHooks';
 import { useUpdateMembership } from '@/api/calls/membershipHooks';
 import { refreshUser } from '@/api/calls/userHooks';
@@ -29,7 +28,6 @@ export function SettingsScreen({ isOpen }: { isOpen: boolean }): ReactNode {
     const unsentPostCount = usePendingPostsStore((state) => state.posts.length);
     const updateMembership = useUpdateMembership();
     const notificationSettings = useNotificationSettings();
-    const signOut = useSignOut();
     const signOutSheet = useSheet();
 
     useEffect(() => {
@@ -100,7 +98,7 @@ export function SettingsScreen({ isOpen }: { isOpen: boolean }): ReactNode {
             <SignOutSheet
                 sheet={signOutSheet}
                 unsentPostCount={unsentPostCount}
-                onConfirm={signOut}
+                onConfirm={services.session.signOut}
             />
         </View>
     );

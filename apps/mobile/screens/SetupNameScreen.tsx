@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
-import { useSignOut } from '@/api/calls/authHooks';
+import { useServices } from '@/api/services';
 import { NameField } from '@/components/profile/NameField';
 import { Button } from '@/components/ui/Button';
 import { Heading } from '@/components/ui/Heading';
@@ -15,7 +15,7 @@ export function SetupNameScreen({
     navigation,
 }: ScreenProps<'SetupName'>): ReactNode {
     const user = useUser();
-    const signOut = useSignOut();
+    const { session } = useServices();
     const [isResumed] = useState(user.name !== '');
     const form = useNameForm(() => {
         Keyboard.dismiss();
@@ -51,7 +51,7 @@ export function SetupNameScreen({
                     label="Use a different email"
                     variant="plain"
                     size="small"
-                    onPress={signOut}
+                    onPress={session.signOut}
                 />
             </View>
         </Screen>

@@ -44,18 +44,3 @@ export function useVerifySignInCode(
         },
     });
 }
-
-/** Works offline: the server's session is revoked on the next connection. */
-export function useSignOut(): () => Promise<void> {
-    const { session, sessionRevoker } = useServices();
-    return async function signOut() {
-        const { token } = useTokenStore.getState();
-        try {
-            if (token) {
-                await sessionRevoker.enqueue(token);
-            }
-        } finally {
-            await session.end();
-        }
-    };
-}

@@ -9,7 +9,7 @@ import { getErrorMessage, hasErrorCode } from '@/api/errors';
 import { queryKeys } from '@/api/queryKeys';
 import { useServices } from '@/api/services';
 import type { Passkey } from '@/api/types';
-import type { PasskeyFailure } from '@/lib/passkeyErrors';
+import { PASSKEY_REQUIREMENTS, type PasskeyFailure } from '@/lib/passkeyErrors';
 import { closePasskeyOffer } from '@/stores/passkeyOfferStore';
 import { showErrorToast, showSuccessToast } from '@/toast';
 
@@ -67,8 +67,7 @@ export function useAddPasskey(): UseMutationResult<
             } else if (result !== 'cancelled') {
                 // On iOS, the library reports a duplicate as an unknown error.
                 showErrorToast('Couldn’t add a passkey.', {
-                    description:
-                        'This phone may have one already. If not, check that its screen lock and password manager are on.',
+                    description: `This phone may have one already. If not, turn on ${PASSKEY_REQUIREMENTS}.`,
                 });
             }
         },

@@ -1,6 +1,6 @@
 import { SIGN_IN_CODE_LENGTH } from '@daymedal/domain';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { CodeField } from 'react-native-confirmation-code-field';
 
 import { Text } from '@/components/ui/Text';
@@ -33,7 +33,10 @@ export function SignInCodeField({
             maxLength={undefined}
             // iOS shows no Paste menu on an empty field with a hidden caret.
             caretHidden={code !== ''}
-            autoComplete="one-time-code"
+            // On Android, one-time-code stands for a code in a text message.
+            autoComplete={
+                Platform.OS === 'android' ? 'email-otp' : 'one-time-code'
+            }
             inputMode="numeric"
             autoFocus
             rootStyle={styles.cells}

@@ -15,13 +15,20 @@ function formatDate(timestamp: string): string {
     return dayjs(timestamp).format('MMM D, YYYY');
 }
 
+function formatLastUse(lastUsedAt: string | null): string {
+    return lastUsedAt ? `Last used ${formatDate(lastUsedAt)}` : 'Not used yet';
+}
+
 interface PasskeyListProps {
     passkeys: Passkey[];
+    /** The passkey whose removal awaits the server's answer. */
+    removingPasskeyId: string | null;
     onRemove: (passkeyId: string) => void;
 }
 
 export function PasskeyList({
     passkeys,
+    removingPasskeyId,
     onRemove,
 }: PasskeyListProps): ReactNode {
     if (passkeys.length === 0) {
@@ -39,18 +46,18 @@ export function PasskeyList({
                 {passkeys.map(({ id, createdAt, lastUsedAt }) => (
                     <Row
                         key={id}
-                        icon="account-key-outline"
                         title={`Added ${formatDate(createdAt)}`}
                         subtitle={
-                            lastUsedAt
-                                ? `Last used ${formatDate(lastUsedAt)}`
-                                : 'Not used yet'
+                            id === removingPasskeyId
+                                ? 'Removing…'
+                                : formatLastUse(lastUsedAt)
                         }
                         trailing={
                             <IconButton
                                 icon="trash-can-outline"
                                 label={`Remove passkey added ${formatDate(createdAt)}`}
                                 color="danger"
+                                isDisabled={id === removingPasskeyId}
                                 onPress={() => onRemove(id)}
                             />
                         }

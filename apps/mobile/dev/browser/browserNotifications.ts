@@ -42,5 +42,6 @@ export const browserNotifications: NotificationsAdapter = {
         ),
     replaceReminders: async (reminders) =>
         localStorage.setItem(REMINDERS_KEY, JSON.stringify(reminders)),
+    unregister: async () => {},
     dismissAll: async () => {},
 };

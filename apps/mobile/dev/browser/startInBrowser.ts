@@ -3,7 +3,7 @@ import { registerRootComponent } from 'expo';
 import { createApp } from '@/App';
 import { createBrowserAdapters } from '@/dev/browser/browserAdapters';
 import { mountDevPanel } from '@/dev/browser/devPanel';
-import { enableListAnchoring } from '@/dev/browser/listAnchoring';
+import { preserveMediaQueryEvents } from '@/dev/browser/mediaQueryEvents';
 import { subscribeToWindowEvent } from '@/dev/browser/windowEvents';
 import { listTestLogins, signInAs } from '@/dev/testLogins';
 import { navigationRef } from '@/navigation/routes';
@@ -38,7 +38,7 @@ function mountApp(adapters: Adapters): void {
         'beforeend',
         '<style>div:has(+ input[role=switch]) { background: #FFF !important }</style>'
     );
-    enableListAnchoring();
+    preserveMediaQueryEvents();
     // Lets a browser test open a screen directly.
     Object.assign(window, { navigationRef });
     subscribeToWindowEvent(

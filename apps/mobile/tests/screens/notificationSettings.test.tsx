@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 import { useReminderStore } from '@/stores/notificationStores';
 import { addPendingPosts } from '@/stores/pendingPostsStore';
-import { openSettings, pressSheetButton } from '@/tests/support/accounts';
+import { openSettings } from '@/tests/support/accounts';
 import type { FakePhone } from '@/tests/support/fakePhone';
 import {
     createRefusal,
@@ -13,7 +13,12 @@ import {
     NO_ANSWER,
 } from '@/tests/support/fakeServer';
 import { BOARD_ID, createHome, createUser } from '@/tests/support/fixtures';
-import { advanceTime, pressButton, renderApp } from '@/tests/support/renderApp';
+import {
+    advanceTime,
+    pressButton,
+    pressSheetButton,
+    renderApp,
+} from '@/tests/support/renderApp';
 import { setForeground, WORDLE_TEXT } from '@/tests/support/scores';
 
 type RenderOptions = Parameters<typeof renderApp>[0];
@@ -192,7 +197,7 @@ describe('the daily reminder', () => {
             boardId: BOARD_ID,
             change: 'members',
         });
-        await advanceTime(0);
+        await advanceTime(100);
 
         expect(getFirstReminderTime(phone)).toBe('01-11 19:00');
     });

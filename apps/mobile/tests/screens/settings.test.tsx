@@ -6,7 +6,6 @@ import {
     fillField,
     openSettings,
     PASSKEY,
-    pressSheetButton,
     UNREACHABLE_MESSAGE,
 } from '@/tests/support/accounts';
 import {
@@ -25,6 +24,7 @@ import {
     advanceTime,
     getCurrentRoute,
     pressButton,
+    pressSheetButton,
     renderApp,
 } from '@/tests/support/renderApp';
 import { setForeground } from '@/tests/support/scores';
@@ -161,6 +161,36 @@ describe('editing the profile', () => {
         expect(getCurrentRoute().name).toBe('Home');
     });
 
+    it('replaces the photo with a chosen icon, and closes', async () => {
+        const { server } = await renderApp({
+            user: createUser({ iconId: null, photoUrl: '/users/alex/photo' }),
+            route: ['EditIcon'],
+            answers: { updateMe: createUpdateMeAnswer() },
+        });
+
+        await userEvent.press(screen.getByLabelText('Fox'));
+        await userEvent.press(screen.getByLabelText('Done'));
+        await advanceTime(0);
+
+        expect(server.getRequests('updateMe')[0].body.iconId).toBe(0);
+        expect(getCurrentRoute().name).toBe('Home');
+    });
+
+    it('asks before leaving a photo that is still uploading', async () => {
+        await renderApp({
+            route: ['EditIcon'],
+            answers: { uploadPhoto: NO_ANSWER },
+        });
+        await userEvent.press(screen.getByLabelText('Use photo'));
+        await userEvent.press(screen.getByLabelText('Done'));
+
+        await goBack();
+
+        expect(
+            await screen.findByText('Discard your new icon?')
+        ).toBeOnTheScreen();
+    });
+
     it('keeps the current photo when nothing else is chosen', async () => {
         const { server } = await renderApp({
             user: createUser({ iconId: null, photoUrl: '/users/alex/photo' }),
@@ -242,6 +272,7 @@ describe('Passkeys', () => {
     });
 
     it.each([
+        ['is pending', NO_ANSWER, 'Removing…'],
         ['succeeds', null, 'No passkeys yet'],
         [
             'was already done',
@@ -250,7 +281,7 @@ describe('Passkeys', () => {
         ],
         ['fails', NETWORK_ERROR, UNREACHABLE_MESSAGE],
     ])(
-        'shows the outcome of a removal that %s',
+        'shows the state of a removal that %s',
         async (_name, deletePasskey, expectedText) => {
             await renderPasskeys({
                 listPasskeys: { passkeys: [PASSKEY] },
@@ -266,14 +297,22 @@ describe('Passkeys', () => {
 });
 
 describe('Privacy', () => {
-    it('states the promises and opens a license', async () => {
-        const { phone } = await renderApp({ route: ['Privacy'] });
-
-        await pressButton(/Material Design Icons/);
+    it('states that there are no ads or tracking', async () => {
+        await renderApp({ route: ['Privacy'] });
 
         expect(screen.getByText('No ads. No tracking.')).toBeOnTheScreen();
-        expect(phone.adapters.links.openUrl).toHaveBeenCalledWith(
-            'https://www.apache.org/licenses/LICENSE-2.0'
-        );
+    });
+
+    it('opens the full license texts, offline too', async () => {
+        const { phone } = await renderApp({ route: ['Privacy'] });
+        await phone.setOnline(false);
+
+        await pressButton(/Licenses/);
+
+        expect(
+            await screen.findByText(
+                /The Inter Project Authors[^]+Permission is hereby granted/
+            )
+        ).toBeOnTheScreen();
     });
 });

@@ -218,7 +218,7 @@ describe('Use photo', () => {
         await pressOption('Use photo');
 
         expect(
-            screen.getByText(/couldn’t read that as a photo/)
+            screen.getByText('Couldn’t read that photo. Pick another.')
         ).toBeOnTheScreen();
     });
 

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import {
     fillField,
@@ -87,6 +88,26 @@ describe('Sign-in', () => {
         }
     );
 
+    it('accepts an earlier code once no new one can be sent', async () => {
+        await renderSignIn({ requestSignInCode: TOO_MANY_CODES });
+        await requestCode();
+
+        await pressButton('I already have a code');
+        await fillField('Sign-in code', '123456');
+
+        expect(await screen.findByText('Family')).toBeOnTheScreen();
+    });
+
+    it('does not offer an earlier code for another address', async () => {
+        await renderSignIn({ requestSignInCode: TOO_MANY_CODES });
+        await requestCode();
+        await screen.findByText('I already have a code');
+
+        await fillField('Email address', 'sam@example.com');
+
+        expect(screen.queryByText('I already have a code')).toBeNull();
+    });
+
     it('disables the button while the request is pending', async () => {
         await renderSignIn({ requestSignInCode: NO_ANSWER });
 
@@ -120,7 +141,9 @@ describe('the code screen', () => {
         await requestCode();
 
         const { props } = await screen.findByLabelText('Sign-in code');
-        expect(props.autoComplete).toBe('one-time-code');
+        expect(props.autoComplete).toBe(
+            Platform.select({ ios: 'one-time-code', android: 'email-otp' })
+        );
         expect(props.maxLength).toBeUndefined();
     });
 
@@ -217,6 +240,19 @@ describe('signing in with a passkey', () => {
         expect(
             await screen.findByText(/no Daymedal passkey on this phone/)
         ).toBeOnTheScreen();
+    });
+
+    it('replaces the error of the email field with its own', async () => {
+        const { phone } = await renderSignIn();
+        phone.adapters.passkeys.getAssertion.mockResolvedValue('unavailable');
+        await requestCode('alex@example');
+
+        await pressButton('Use a passkey');
+        await advanceTime(0);
+
+        expect(screen.getByRole('alert')).toHaveTextContent(
+            /Turn on face or fingerprint unlock/
+        );
     });
 
     it('shows the server’s refusal', async () => {

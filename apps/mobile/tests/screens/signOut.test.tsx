@@ -7,7 +7,6 @@ import { addPendingPosts } from '@/stores/pendingPostsStore';
 import {
     fillField,
     openSettings,
-    pressSheetButton,
     signInWithCode,
     UNREACHABLE_MESSAGE,
 } from '@/tests/support/accounts';
@@ -23,9 +22,11 @@ import {
     advanceTime,
     getCurrentRoute,
     pressButton,
+    pressSheetButton,
     renderApp,
 } from '@/tests/support/renderApp';
 import { setForeground, WORDLE_TEXT } from '@/tests/support/scores';
+import { showToast } from '@/toast';
 
 const SESSION_REQUIRED = createRefusal(401, 'sessionRequired', 'Sign in.');
 const ACCOUNT_DATA = /alex|maya|family|wordle 2,031|test-token/gi;
@@ -159,6 +160,15 @@ describe('signing out', () => {
         expect(phone.state.signedOutTokens).toBeNull();
     });
 
+    it('stops pushes on the phone when the server cannot be told', async () => {
+        const { phone } = await renderApp();
+        await phone.setOnline(false);
+
+        await signOut();
+
+        expect(phone.notifications.adapter.unregister).toHaveBeenCalledTimes(1);
+    });
+
     it('revokes an earlier session without ending the current one', async () => {
         const revokedTokens: unknown[] = [];
         await renderApp({
@@ -170,6 +180,36 @@ describe('signing out', () => {
 
         expect(revokedTokens).toEqual(['Bearer first', 'Bearer second']);
         expect(getCurrentRoute().name).toBe('Home');
+    });
+
+    it('revokes the token that an earlier installation left in the keychain', async () => {
+        const revokedTokens: unknown[] = [];
+        const { phone } = await renderApp({
+            user: null,
+            beforeLaunch(fakePhone) {
+                fakePhone.state.token = 'earlier';
+                recordSignOutTokens(fakePhone, revokedTokens);
+            },
+        });
+
+        expect(revokedTokens).toContain('Bearer earlier');
+        expect(phone.state).toMatchObject({
+            token: null,
+            signedOutTokens: null,
+        });
+    });
+
+    it('dismisses the account’s toasts', async () => {
+        await renderApp();
+        await act(async () =>
+            showToast('Posted to Family', {
+                action: { label: 'View', onClick() {} },
+            })
+        );
+
+        await signOut();
+
+        expect(screen.queryByText('Posted to Family')).toBeNull();
     });
 
     it('forgets a token that the server has already revoked', async () => {

@@ -36,11 +36,3 @@ export async function openSettings() {
     await pressButton('Settings');
     await advanceTime(1000);
 }
-
-/** A sheet runs its action once it has slid out. */
-export async function pressSheetButton(name: string) {
-    await advanceTime(500);
-    await pressButton(name);
-    await advanceTime(500);
-    await advanceTime(500);
-}

@@ -1,6 +1,9 @@
 import type { ReactNode } from 'react';
 
-/** The real drawer is revealed by an animated style, which Jest never applies. */
+/**
+ * The real drawer clears `accessibilityElementsHidden` through an animated
+ * prop, which Jest never applies, so queries would not find its content.
+ */
 export function Drawer({
     children,
     renderDrawerContent,

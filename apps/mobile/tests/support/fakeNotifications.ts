@@ -48,6 +48,7 @@ export function createFakeNotifications() {
             onToken = listener;
             return () => void (onToken = null);
         },
+        unregister: jest.fn(async () => {}),
         setForegroundFilter(filter) {
             shouldDisplay = filter;
             return () => void (shouldDisplay = null);
