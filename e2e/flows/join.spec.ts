@@ -127,6 +127,45 @@ test('a wrong character is corrected without retyping the rest', async ({
     await phone.expectText('Join Family');
 });
 
+test('the code field follows typed keys, selections and pastes', async ({
+    createAccount,
+    openPhone,
+}) => {
+    const board = await (await createAccount('Alex')).createBoard();
+    const phone = await openPhone({ account: await createAccount('Maya') });
+    const { keyboard } = phone.page;
+    await phone.pressButton('Join with a code');
+    const field = phone.page.getByLabel('Invite code');
+    await expect(field).toBeFocused();
+
+    await keyboard.type(' kq tm');
+    await expect(field).toHaveValue('KQTM-');
+    await keyboard.press('Backspace');
+    await expect(field).toHaveValue('KQT');
+    await keyboard.type('m-o');
+    await keyboard.insertText('８');
+    await keyboard.type('l79');
+    await expect(field).toHaveValue('KQTM-0817');
+
+    await phone.page.getByTestId('code-cell-3').click();
+    await keyboard.type('x-4');
+    await expect(field).toHaveValue('KQTX-4817');
+
+    await keyboard.press('ControlOrMeta+A');
+    await keyboard.type('ab');
+    await expect(field).toHaveValue('AB');
+
+    await phone.setClipboard('see you at lunch');
+    await keyboard.press('ControlOrMeta+V');
+    await phone.expectText('No code to paste');
+    await expect(field).toHaveValue('AB');
+
+    await phone.setClipboard(`Join us!\n${board.inviteUrl}\nSee you there`);
+    await keyboard.press('ControlOrMeta+V');
+    await expect(field).toHaveValue(board.code);
+    await phone.expectText('Join Family');
+});
+
 test('the QR code scans in both themes', async ({
     createAccount,
     openPhone,

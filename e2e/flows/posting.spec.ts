@@ -166,3 +166,30 @@ test('a score whose response is lost is confirmed and counted once', async ({
         { userId: alex.id, value: 3 },
     ]);
 });
+
+test('one paste posts a result of every game', async ({
+    createAccount,
+    openPhone,
+}) => {
+    const alex = await createAccount('Alex');
+    const phone = await openPhone({ account: alex });
+    const results = [
+        'Wordle 1.234 4/6* was tough',
+        'Connections Puzzle #900 🟪🟪🟪🟪 🟨🟩🟨🟨 🟨🟨🟨🟨 🟩🟩🟩🟩 🟦🟦🟦🟦',
+        'Krillion ⟲ #30 🦐\n375\n\n🌟🏮🦑🦑🐟🐟🫧',
+        '<https://maptap.gg> March 9\n97🔥 80🌞 66🤔 99🎯 70😂\nFinal score: 790',
+        'TimeGuessr #900 - 38\u202F412/50\u202F000',
+        'https://www.nytimes.com/badges/games/mini.html?t=47&d=2026-01-10&c=f0',
+        'Strands #600\n“Boo”\n🎃💡🎃👻\n🎃🎃🎃',
+        'Queens #500\n1:02 👑\nlnkd.in/queens.',
+        'Tango #400 | 0:39 and flawless',
+        'Zip #200 | 0:09 🏁',
+        '#Worldle #1400 (21.11.2025) X/6 (94%)',
+        '🙂 Daily Quordle 1400\n4️⃣7️⃣\n6️⃣5️⃣',
+    ];
+
+    await pasteText(phone, results.join('\r\n'));
+    await phone.pressButton('Post 12 scores');
+
+    await expect(phone.getText('Score saved')).toHaveCount(12);
+});

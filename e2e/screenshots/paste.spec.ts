@@ -150,6 +150,27 @@ test('Unsent scores', async ({ createAccount, openPhone, serverUrl }) => {
     await captureState(phone, 'paste-pending-on-home', /back online/);
 });
 
+test('A score that the server fails on', async ({
+    createAccount,
+    openPhone,
+    serverUrl,
+}) => {
+    const alex = await createAccount('Alex');
+    await alex.createBoard('Family');
+    const phone = await openPhone({ account: alex });
+    await phone.page.route(`${serverUrl}/scores`, (route) =>
+        route.fulfill({
+            status: 500,
+            json: { code: 'internalError', message: 'Something went wrong.' },
+        })
+    );
+
+    await pasteText(phone, createWordleText(await alex.getToday(), 3));
+    await phone.pressButton('Post to 1 leaderboard');
+    await phone.pressButton('Done');
+    await captureState(phone, 'paste-server-error-on-home', /take it yet/);
+});
+
 test('Shares', async ({ createAccount, openPhone }) => {
     const alex = await createAccount('Alex');
     await alex.createBoard('Family');

@@ -99,24 +99,26 @@ export function useJoinForm(initialCode?: string): JoinForm {
             : getErrorProblem(previewQuery.error);
     }
 
+    const problem = isJoining ? null : getProblem();
+    const canJoin = Boolean(preview) && (problem?.canRetry ?? problem === null);
+
     function updateEntry(nextEntry: CodeEntry | null): void {
         if (isJoining) {
             return;
         }
-        setIsPasteRejected(nextEntry === null && !preview);
+        setIsPasteRejected(nextEntry === null && !canJoin);
         if (nextEntry) {
             setEntry(nextEntry);
             joinMutation.reset();
         }
     }
 
-    const problem = isJoining ? null : getProblem();
     return {
         entry,
         code,
         preview,
         problem,
-        canJoin: Boolean(preview) && (problem?.canRetry ?? problem === null),
+        canJoin,
         isLookingUp: previewQuery.isLoading,
         isJoining,
         changeText: (text) => updateEntry(applyTextChange(entry, text)),

@@ -2,25 +2,27 @@ import { focusManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { useServices } from '@/api/services';
+import { useClockStore } from '@/stores/clockStore';
 
 const CHECK_INTERVAL_MS = 60_000;
 
 /**
- * Returns the current time, updated each minute, on foreground and exactly at
+ * Returns the server's time, updated each minute, on foreground and exactly at
  * `nextRolloverAt`. Refetches after a rollover or a change of time zone.
  */
 export function useRollover(nextRolloverAt: string | undefined): Date {
     const { adapters, queryClient } = useServices();
-    const [now, setNow] = useState(() => new Date());
+    const clockOffsetMs = useClockStore((state) => state.offsetMs);
+    const [phoneTime, setPhoneTime] = useState(() => Date.now());
 
     useEffect(() => {
         const timeZone = adapters.getTimeZone();
         const rolloverTime = nextRolloverAt
-            ? Date.parse(nextRolloverAt)
+            ? Date.parse(nextRolloverAt) - clockOffsetMs
             : Infinity;
 
         function updateTime(): void {
-            setNow(new Date());
+            setPhoneTime(Date.now());
             if (
                 Date.now() >= rolloverTime ||
                 adapters.getTimeZone() !== timeZone
@@ -43,7 +45,7 @@ export function useRollover(nextRolloverAt: string | undefined): Date {
             clearTimeout(timer);
             unsubscribe();
         };
-    }, [adapters, queryClient, nextRolloverAt, now]);
+    }, [adapters, queryClient, nextRolloverAt, clockOffsetMs, phoneTime]);
 
-    return now;
+    return new Date(phoneTime + clockOffsetMs);
 }

@@ -12,7 +12,8 @@ import {
 export type ScoreOutcome =
     | { kind: 'posted'; score: PostedScore }
     | { kind: 'alreadyPosted' }
-    | { kind: 'waiting' }
+    /** `serverMessage` is set when the server answered with an error of its own. */
+    | { kind: 'waiting'; serverMessage?: string }
     | { kind: 'failed'; message: string };
 
 export type ScoreStatus = ScoreOutcome | { kind: 'ready' | 'posting' };

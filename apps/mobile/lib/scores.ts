@@ -39,11 +39,6 @@ export function formatPendingScoreTitle(post: {
     return score ? formatScoreTitle(score) : getGame(post.gameId).name;
 }
 
-/** Drops the article, for use inside a sentence: "your Mini score". */
-export function getGameNoun(gameId: GameId): string {
-    return getGame(gameId).name.replace(/^The /, '');
-}
-
 function describeRow(row: CellColor[]): string {
     return [...new Set(row)]
         .map((color) => {

@@ -1,9 +1,10 @@
-import { type GameId, parseShareText } from '@daymedal/domain';
+import type { GameId } from '@daymedal/domain';
 
 import type { GameStatus, Home } from '@/api/types';
 import { getCurrentPuzzleDay } from '@/lib/dates';
+import { parseStoredScore } from '@/lib/scores';
 
-export interface QueuedScore {
+interface QueuedScore {
     gameId: GameId;
     rawText: string;
     createdAt: string;
@@ -17,15 +18,25 @@ function advanceStatus(status: GameStatus, now: Date): GameStatus {
         : { ...status, puzzleDay, hasPlayed: false, friendsPlayedCount: 0 };
 }
 
-function isScoreForPuzzle(score: QueuedScore, status: GameStatus): boolean {
-    if (score.gameId !== status.gameId) {
-        return false;
-    }
-    const [parsed] = parseShareText(
-        score.rawText,
-        new Date(score.createdAt)
-    ).scores;
-    return (parsed?.puzzleDay ?? status.puzzleDay) === status.puzzleDay;
+/** A result without a date belongs to the day on which it was shared. */
+function getQueuedPuzzleDay(score: QueuedScore, status: GameStatus): number {
+    return (
+        parseStoredScore(score.rawText, score.createdAt)?.puzzleDay ??
+        getCurrentPuzzleDay(status, new Date(score.createdAt))
+    );
+}
+
+function hasQueuedScore(
+    status: GameStatus,
+    queuedScores: QueuedScore[],
+    now: Date
+): boolean {
+    return queuedScores.some(
+        (score) =>
+            score.gameId === status.gameId &&
+            getQueuedPuzzleDay(score, status) ===
+                getCurrentPuzzleDay(status, now)
+    );
 }
 
 /** Returns the games that the user has a board for. */
@@ -42,12 +53,9 @@ export function getUnplayedGames(
     now: Date
 ): GameStatus[] {
     return getBoardGames(home)
+        .filter((status) => !hasQueuedScore(status, queuedScores, now))
         .map((status) => advanceStatus(status, now))
-        .filter(
-            (status) =>
-                !status.hasPlayed &&
-                !queuedScores.some((score) => isScoreForPuzzle(score, status))
-        );
+        .filter((status) => !status.hasPlayed);
 }
 
 /** Returns the earliest rollover of any game. */

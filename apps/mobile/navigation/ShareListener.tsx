@@ -3,9 +3,10 @@ import type { ReactNode } from 'react';
 import { createPendingScore } from '@/api/queue/createPendingScore';
 import { useServices } from '@/api/services';
 import { classifyText, type TextContent } from '@/lib/classifyText';
+import { receiveInvite } from '@/navigation/receiveInvite';
 import { openAboveHome } from '@/navigation/routes';
 import { cancelPasteOffer } from '@/navigation/usePasteOffer';
-import { setPendingInvite } from '@/stores/pendingInviteStore';
+import { getServerTime } from '@/stores/clockStore';
 import { usePendingPostsStore } from '@/stores/pendingPostsStore';
 import { type SessionStatus, useSessionStatus } from '@/stores/sessionStore';
 import {
@@ -43,25 +44,16 @@ async function receiveShare(
     text: string,
     status: SessionStatus
 ): Promise<void> {
-    const sharedAt = new Date();
+    const sharedAt = getServerTime();
     const content = classifyText(text, sharedAt);
     cancelPasteOffer();
 
     if (content.kind === 'scores') {
         await receiveScores(content, sharedAt, status);
-    } else if (status === 'ready') {
-        openAboveHome(
-            content.kind === 'invite'
-                ? { name: 'Join', params: { code: content.code } }
-                : { name: 'Paste', params: { text, isShared: true } }
-        );
     } else if (content.kind === 'invite') {
-        setPendingInvite(content.code);
-        if (status === 'inSetup') {
-            showToast('Invite saved', {
-                description: 'You’ll join as soon as you’re set up.',
-            });
-        }
+        receiveInvite(content.code, status);
+    } else if (status === 'ready') {
+        openAboveHome({ name: 'Paste', params: { text, isShared: true } });
     } else {
         showErrorToast('Couldn’t read a score from that share.', {
             description: content.refusals[0]?.message,

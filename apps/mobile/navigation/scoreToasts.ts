@@ -1,8 +1,9 @@
+import { getGameNoun } from '@daymedal/domain';
 import { onlineManager } from '@tanstack/react-query';
 
 import type { Home, PostedScore } from '@/api/types';
 import { formatPuzzleDay } from '@/lib/dates';
-import { formatPendingScoreTitle, getGameNoun } from '@/lib/scores';
+import { formatPendingScoreTitle } from '@/lib/scores';
 import {
     ALREADY_POSTED_MESSAGE,
     describeWaiting,
@@ -11,6 +12,7 @@ import {
 } from '@/lib/scoreStatus';
 import { formatNames, formatOrdinal } from '@/lib/text';
 import { openAboveHome } from '@/navigation/routes';
+import { getServerTime } from '@/stores/clockStore';
 import {
     type PendingScore,
     retryPendingPost,
@@ -22,7 +24,7 @@ function showPostedToast(
     { gameId, puzzleDay, placements }: PostedScore,
     home: Home | undefined
 ): void {
-    const today = findCurrentPuzzleDay(home, gameId, new Date());
+    const today = findCurrentPuzzleDay(home, gameId, getServerTime());
     const day = formatPuzzleDay(gameId, puzzleDay, today);
     const dayPrefix = puzzleDay === today ? '' : `${day} · `;
     const [firstPlacement] = placements;

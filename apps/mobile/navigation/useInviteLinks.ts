@@ -2,14 +2,11 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { useServices } from '@/api/services';
 import { parseInstallReferrer, parseInviteLink } from '@/lib/inviteLinks';
-import { openAboveHome } from '@/navigation/routes';
+import { receiveInvite } from '@/navigation/receiveInvite';
 import type { Adapters } from '@/platform/adapters';
-import {
-    setPendingInvite,
-    usePendingInviteStore,
-} from '@/stores/pendingInviteStore';
+import { usePendingInviteStore } from '@/stores/pendingInviteStore';
 import { useSessionStatus } from '@/stores/sessionStore';
-import { showErrorToast, showToast } from '@/toast';
+import { showErrorToast } from '@/toast';
 
 /** Looks for an invite that was opened before the app was installed. */
 async function checkInstallInvite(adapters: Adapters): Promise<void> {
@@ -28,7 +25,7 @@ async function checkInstallInvite(adapters: Adapters): Promise<void> {
     }));
 }
 
-/** Opens an invite link, or remembers it until Setup is finished. */
+/** Takes invite links at cold start and while running, in every session state. */
 export function useInviteLinks(): void {
     const { adapters } = useServices();
     const status = useSessionStatus();
@@ -42,15 +39,8 @@ export function useInviteLinks(): void {
             showErrorToast('That invite link is incomplete', {
                 description: 'Ask your friend to send it again.',
             });
-        } else if (status === 'ready') {
-            openAboveHome({ name: 'Join', params: { code: link.code } });
         } else {
-            setPendingInvite(link.code);
-            if (status === 'inSetup') {
-                showToast('Invite saved', {
-                    description: 'You’ll join as soon as you’re set up.',
-                });
-            }
+            receiveInvite(link.code, status);
         }
     });
 

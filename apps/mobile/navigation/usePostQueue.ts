@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
+import { REQUEST_TIMEOUT_MS } from '@/api/client';
 import { queryKeys } from '@/api/queryKeys';
 import { watchScore } from '@/api/queue/scoreWatchers';
 import { useQueueWorker } from '@/api/queue/useQueueWorker';
@@ -50,8 +51,17 @@ export function usePostQueue(): void {
     });
 
     useEffect(() => {
-        if (sharedScores.length > 0 && !isJoining) {
-            queueSharedScores(sharedScores).catch(showStorageErrorToast);
+        if (sharedScores.length === 0) {
+            return undefined;
         }
+        const queueScores = (): void =>
+            void queueSharedScores(sharedScores).catch(showStorageErrorToast);
+        if (!isJoining) {
+            queueScores();
+            return undefined;
+        }
+        // A join that keeps failing must not hide the share for good.
+        const timer = setTimeout(queueScores, REQUEST_TIMEOUT_MS);
+        return () => clearTimeout(timer);
     }, [sharedScores, isJoining]);
 }

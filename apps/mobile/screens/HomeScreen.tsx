@@ -4,12 +4,11 @@ import { RefreshControl } from 'react-native';
 
 import { useHomeQuery } from '@/api/calls/homeHooks';
 import {
-    useRemoveMember,
+    useLeaveBoard,
     useUpdateMembership,
 } from '@/api/calls/membershipHooks';
-import { LeaveBoardSheet } from '@/components/boards/LeaveBoardSheet';
+import { BoardActionSheets } from '@/components/home/BoardActionSheets';
 import { BoardList } from '@/components/home/BoardList';
-import { BoardMenuSheet } from '@/components/home/BoardMenuSheet';
 import { EmptyHome } from '@/components/home/EmptyHome';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { UnplayedGames } from '@/components/home/UnplayedGames';
@@ -27,7 +26,7 @@ import { useSheet } from '@/hooks/useSheet';
 import { useUser } from '@/hooks/useUser';
 import { useValueBetweenTouches } from '@/hooks/useValueBetweenTouches';
 import { getNextRollover, getUnplayedGames } from '@/lib/unplayedGames';
-import { usePendingPostsStore } from '@/stores/pendingPostsStore';
+import { usePendingScores } from '@/stores/pendingPostsStore';
 
 export function HomeScreen(): ReactNode {
     const navigation = useNavigation();
@@ -38,21 +37,20 @@ export function HomeScreen(): ReactNode {
     );
     const now = useRollover(homeQuery.data && getNextRollover(homeQuery.data));
     const refreshProps = usePullToRefresh(homeQuery.refetch);
-    const pendingPosts = usePendingPostsStore((state) => state.posts);
+    const pendingScores = usePendingScores();
     const playGame = usePlayGame();
     const updateMembership = useUpdateMembership();
-    const removeMember = useRemoveMember();
+    const leaveBoard = useLeaveBoard(user.id);
     const passkeyOffer = usePasskeyOffer();
     const menuSheet = useSheet<string>();
-    const leaveSheet = useSheet();
 
     const isEmpty = home?.boards.length === 0;
     const menuBoard = home?.boards.find(
         (board) => board.id === menuSheet.subject
     );
-    const queuedScores = pendingPosts
-        .filter((post) => post.kind === 'score')
-        .filter((post) => post.state !== 'failed');
+    const queuedScores = pendingScores.filter(
+        (score) => score.state !== 'failed'
+    );
     const openNewBoard = (): void => navigation.navigate('NewBoard');
     const openJoin = (): void => navigation.navigate('Join');
 
@@ -105,29 +103,17 @@ export function HomeScreen(): ReactNode {
                 </>
             )}
             {menuBoard && (
-                <>
-                    <BoardMenuSheet
-                        sheet={menuSheet}
-                        board={menuBoard}
-                        onChange={(changes) =>
-                            updateMembership.mutate({
-                                boardId: menuBoard.id,
-                                ...changes,
-                            })
-                        }
-                        onLeave={leaveSheet.open}
-                    />
-                    <LeaveBoardSheet
-                        sheet={leaveSheet}
-                        boardName={menuBoard.name}
-                        onConfirm={() =>
-                            removeMember.mutate({
-                                boardId: menuBoard.id,
-                                userId: user.id,
-                            })
-                        }
-                    />
-                </>
+                <BoardActionSheets
+                    menuSheet={menuSheet}
+                    board={menuBoard}
+                    onChange={(changes) =>
+                        updateMembership.mutate({
+                            boardId: menuBoard.id,
+                            ...changes,
+                        })
+                    }
+                    onLeave={() => leaveBoard.mutate(menuBoard.id)}
+                />
             )}
         </Screen>
     );

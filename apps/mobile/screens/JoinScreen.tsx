@@ -110,7 +110,7 @@ export function JoinScreen({ route }: ScreenProps<'Join'>): ReactNode {
                 </Text>
             )}
             {form.isLookingUp && <InvitePreviewSkeleton />}
-            {!preview && !form.isLookingUp && (
+            {!form.canJoin && !form.isLookingUp && (
                 <View style={styles.paste}>
                     <PasteButton
                         label="Paste"

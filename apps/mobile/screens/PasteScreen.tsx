@@ -9,6 +9,7 @@ import { StatusView } from '@/components/ui/StatusView';
 import { classifyText } from '@/lib/classifyText';
 import { openAboveHome, type ScreenProps } from '@/navigation/routes';
 import { PastedScoresView } from '@/screens/PastedScoresView';
+import { getServerTime } from '@/stores/clockStore';
 import { showErrorToast } from '@/toast';
 
 interface PastedTextProps {
@@ -24,7 +25,7 @@ function PastedText({
     onPaste,
     onClose,
 }: PastedTextProps): ReactNode {
-    const [pastedAt] = useState(() => new Date());
+    const [pastedAt] = useState(getServerTime);
     const content = classifyText(text, pastedAt);
 
     if (content.kind === 'scores') {
@@ -61,7 +62,7 @@ function PastedText({
 
     function handlePaste(nextText: string): void {
         // The screen would not change, so the press would seem to be ignored.
-        const next = classifyText(nextText, new Date());
+        const next = classifyText(nextText, getServerTime());
         if (!isShared && JSON.stringify(next) === JSON.stringify(content)) {
             showErrorToast('Still no score on the clipboard.');
         }

@@ -7,7 +7,7 @@ interface PendingPostBase {
     id: string;
     createdAt: string;
     state: 'queued' | 'sending' | 'failed';
-    /** The server's reason, while `state` is 'failed'. */
+    /** The reason for a refusal, or for a server error that is being retried. */
     errorMessage?: string;
 }
 

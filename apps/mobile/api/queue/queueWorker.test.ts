@@ -8,6 +8,7 @@ import {
 } from '@/stores/pendingPostsStore';
 
 const base = { createdAt: '2027-01-10T12:00:00Z', state: 'queued' } as const;
+const SERVER_ERROR = new ApiError(500, 'internalError', 'Try again.');
 
 function createScore(id: string): PendingPost {
     return { ...base, id, kind: 'score', gameId: 'wordle', rawText: '' };
@@ -78,7 +79,7 @@ describe('startQueueWorker', () => {
 
     it.each([
         ['a network error', createUnreachableError()],
-        ['a 5xx answer', new ApiError(503, 'unreachable', 'Unavailable')],
+        ['a gateway error', new ApiError(503, 'unreachable', 'Unavailable')],
         ['an expired session', new ApiError(401, 'sessionRequired', 'Sign in')],
     ])('keeps every post queued after %s', async (_name, error) => {
         const { getOutcomes } = await startWorker(
@@ -88,6 +89,36 @@ describe('startQueueWorker', () => {
 
         expect(getStates()).toEqual(['queued', 'queued']);
         expect(getOutcomes()).toEqual(['s1 waiting', 's2 waiting']);
+    });
+
+    it('sends other scores, but no message, past a score with a server error', async () => {
+        const { getSentIds, getOutcomes } = await startWorker(
+            [createScore('s1'), createMessage('m1'), createScore('s2')],
+            jest.fn().mockRejectedValueOnce(SERVER_ERROR)
+        );
+
+        expect(getSentIds()).toEqual(['s1', 's2']);
+        expect(getOutcomes()).toEqual(['s1 waiting', 's2 posted']);
+    });
+
+    it('retries a skipped score, then sends the messages behind it', async () => {
+        const { getSentIds } = await startWorker(
+            [createScore('s1'), createMessage('m1')],
+            jest.fn().mockRejectedValueOnce(SERVER_ERROR)
+        );
+
+        await jest.advanceTimersByTimeAsync(1000);
+
+        expect(getSentIds()).toEqual(['s1', 's1', 'm1']);
+    });
+
+    it('sends no message past one with a server error', async () => {
+        const { getSentIds } = await startWorker(
+            [createMessage('m1'), createMessage('m2')],
+            rejectWith(SERVER_ERROR)
+        );
+
+        expect(getSentIds()).toEqual(['m1']);
     });
 
     it('doubles the retry delay from 1 second up to 60', async () => {

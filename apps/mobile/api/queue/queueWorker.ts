@@ -1,4 +1,4 @@
-import { hasErrorCode, isRefusal } from '@/api/errors';
+import { getErrorMessage, hasErrorCode, isRefusal } from '@/api/errors';
 import type { PostedScore } from '@/api/types';
 import type { ScoreOutcome } from '@/lib/scoreStatus';
 import {
@@ -28,6 +28,17 @@ export interface QueueWorker {
 
 type Outcome = ScoreOutcome | { kind: 'delivered' };
 
+/**
+ * A server error can be specific to one score, so the other scores are still
+ * tried. Any other wait concerns all posts, and messages keep their order.
+ */
+function isQueueBlocked(post: PendingPost, outcome: Outcome): boolean {
+    return (
+        outcome.kind === 'waiting' &&
+        (post.kind === 'message' || outcome.serverMessage === undefined)
+    );
+}
+
 /** Includes 'sending' posts, which a killed app leaves behind. */
 function listUnsentPosts(): PendingPost[] {
     return usePendingPostsStore
@@ -35,15 +46,21 @@ function listUnsentPosts(): PendingPost[] {
         .posts.filter((post) => post.state !== 'failed');
 }
 
-/** Scores go first, because they decide whether a message is hidden. */
-function findNextPost(): PendingPost | undefined {
+/** Messages wait for every score, which decides whether they are hidden. */
+function findNextPost(skippedIds: Set<string>): PendingPost | undefined {
     const posts = listUnsentPosts();
-    return posts.find((post) => post.kind === 'score') ?? posts[0];
+    const scores = posts.filter((post) => post.kind === 'score');
+    return (scores.length > 0 ? scores : posts).find(
+        (post) => !skippedIds.has(post.id)
+    );
 }
 
 function convertErrorToOutcome(error: unknown): ScoreOutcome {
     if (hasErrorCode(error, 'scoreAlreadyPosted')) {
         return { kind: 'alreadyPosted' };
+    }
+    if (hasErrorCode(error, 'internalError')) {
+        return { kind: 'waiting', serverMessage: getErrorMessage(error) };
     }
     // After an expired session, the post waits for the same user to sign in.
     return isRefusal(error) && error.code !== 'sessionRequired'
@@ -75,16 +92,16 @@ export function startQueueWorker({
     }
 
     function applyOutcome(post: PendingPost, outcome: Outcome): void {
-        // A post that has to wait holds up every post behind it.
-        const affectedPosts =
-            outcome.kind === 'waiting' ? listUnsentPosts() : [post];
+        const affectedPosts = isQueueBlocked(post, outcome)
+            ? listUnsentPosts()
+            : [post];
         for (const affectedPost of affectedPosts) {
             if (affectedPost.kind === 'score' && outcome.kind !== 'delivered') {
                 onScoreOutcome(affectedPost, outcome);
             }
         }
         if (outcome.kind === 'waiting') {
-            setPendingPostState(post.id, 'queued');
+            setPendingPostState(post.id, 'queued', outcome.serverMessage);
         } else if (outcome.kind === 'failed') {
             setPendingPostState(post.id, 'failed', outcome.message);
         } else {
@@ -98,19 +115,30 @@ export function startQueueWorker({
         }
         isDraining = true;
         clearTimeout(retryTimer);
-        for (let post = findNextPost(); post; post = findNextPost()) {
-            setPendingPostState(post.id, 'sending');
+        const skippedIds = new Set<string>();
+        for (
+            let post = findNextPost(skippedIds);
+            post;
+            post = findNextPost(skippedIds)
+        ) {
+            setPendingPostState(post.id, 'sending', post.errorMessage);
             const outcome = await sendPost(post);
             if (isStopped) {
                 return;
             }
             applyOutcome(post, outcome);
             if (outcome.kind === 'waiting') {
-                retryTimer = setTimeout(() => void drainQueue(), retryDelay);
-                retryDelay = Math.min(retryDelay * 2, MAX_RETRY_DELAY_MS);
+                skippedIds.add(post.id);
+            } else {
+                retryDelay = FIRST_RETRY_DELAY_MS;
+            }
+            if (isQueueBlocked(post, outcome)) {
                 break;
             }
-            retryDelay = FIRST_RETRY_DELAY_MS;
+        }
+        if (skippedIds.size > 0) {
+            retryTimer = setTimeout(() => void drainQueue(), retryDelay);
+            retryDelay = Math.min(retryDelay * 2, MAX_RETRY_DELAY_MS);
         }
         isDraining = false;
     }

@@ -11,7 +11,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { formatCount } from '@/lib/text';
 import { palette, radius, spacing } from '@/theme';
 
-function GameCard({
+function UnplayedGameCard({
     status,
     onPress,
 }: {
@@ -68,7 +68,7 @@ export function UnplayedGames({
                 contentContainerStyle={styles.cards}
             >
                 {games.map((status) => (
-                    <GameCard
+                    <UnplayedGameCard
                         key={status.gameId}
                         status={status}
                         onPress={() => onPlay(status.gameId)}
@@ -85,7 +85,8 @@ const styles = StyleSheet.create({
     cards: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.lg },
     card: {
         flexGrow: 1,
-        minWidth: 148,
+        // From 320 to 440 points, a card crosses the edge and shows that there are more.
+        minWidth: 140,
         minHeight: 120,
         justifyContent: 'space-between',
         gap: spacing.md,

@@ -1,6 +1,6 @@
 import { getGame } from '@daymedal/domain';
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { InvitePreview } from '@/api/types';
 import { GameGradientCard } from '@/components/games/GameCard';
@@ -8,6 +8,7 @@ import { GameTile } from '@/components/games/GameTile';
 import { Card } from '@/components/ui/Card';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { formatCount } from '@/lib/text';
 import { spacing } from '@/theme';
 
@@ -24,9 +25,7 @@ export function InvitePreviewCard({
     preview: InvitePreview;
 }): ReactNode {
     const { name, gameId } = preview;
-    useEffect(() => {
-        AccessibilityInfo.announceForAccessibility(`Found ${name}`);
-    }, [name]);
+    useAnnouncement(`Found ${name}`);
 
     return (
         <GameGradientCard gameId={gameId} style={styles.card}>

@@ -1,8 +1,9 @@
 import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { playHaptic } from '@/haptics';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { JoinProblem } from '@/lib/joinProblems';
 import { spacing } from '@/theme';
 
@@ -11,9 +12,10 @@ export function JoinNotice({
 }: {
     problem: JoinProblem;
 }): ReactNode {
+    // The screen reader's focus is still in the code field.
+    useAnnouncement(`${title}. ${description}`);
+
     useEffect(() => {
-        // The screen reader's focus is still in the code field.
-        AccessibilityInfo.announceForAccessibility(`${title}. ${description}`);
         if (!isInformational) {
             playHaptic('error');
         }

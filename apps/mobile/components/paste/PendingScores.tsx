@@ -27,12 +27,17 @@ function PendingScoreRow({ score }: { score: PendingScore }): ReactNode {
         isEmphasized: true,
     };
 
-    if (score.state === 'failed') {
+    // A score that the server keeps failing on blocks chat, so it offers Discard too.
+    if (score.errorMessage !== undefined) {
         return (
             <>
                 <Row
                     {...rowProps}
-                    subtitle={`Not posted. ${score.errorMessage}`}
+                    subtitle={
+                        score.state === 'failed'
+                            ? `Not posted. ${score.errorMessage}`
+                            : 'Daymedal couldn’t take it yet. Trying again shortly'
+                    }
                     trailing={<Icon name="alert-circle" color="danger" />}
                 />
                 <RetryButtons

@@ -1,38 +1,20 @@
-import type { GameId } from '@daymedal/domain';
+import { type GameId, getGameNoun } from '@daymedal/domain';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Placement } from '@/api/types';
 import { GameTile } from '@/components/games/GameTile';
+import { RankBadge } from '@/components/leaderboard/RankBadge';
 import { RowGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
-import { Text } from '@/components/ui/Text';
-import { getGameNoun } from '@/lib/scores';
 import type { PastedScore } from '@/lib/scoreStatus';
 import { formatOrdinal } from '@/lib/text';
-import { radius, useTheme } from '@/theme';
 
-const LEADING_SIZE = 32;
+const TILE_SIZE = 32;
 
 export interface ScoreActions {
     onOpenBoard: (boardId: string, puzzleDay: number) => void;
     onCreateBoard: (gameId: GameId) => void;
-}
-
-function PlacementBadge({ rank, medal }: Placement): ReactNode {
-    const { colors } = useTheme();
-    const backgroundColor = medal ? colors.medal[medal] : colors.fill;
-    return (
-        <View aria-hidden style={[styles.badge, { backgroundColor }]}>
-            <Text
-                variant="calloutStrong"
-                color={medal ? 'onMedal' : 'text'}
-                maxFontSizeMultiplier={1.2}
-            >
-                {rank}
-            </Text>
-        </View>
-    );
 }
 
 function describePlacement({ rank, playerCount }: Placement): string {
@@ -46,7 +28,7 @@ function renderRows(
     { onOpenBoard, onCreateBoard }: ScoreActions
 ): ReactNode {
     const gameNoun = getGameNoun(gameId);
-    const tile = <GameTile gameId={gameId} size={LEADING_SIZE} />;
+    const tile = <GameTile gameId={gameId} size={TILE_SIZE} />;
     const isOnServer =
         status.kind === 'posted' || status.kind === 'alreadyPosted';
     const placements =
@@ -75,7 +57,9 @@ function renderRows(
                 key={placement.boardId}
                 title={placement.boardName}
                 subtitle={describePlacement(placement)}
-                leading={<PlacementBadge {...placement} />}
+                leading={
+                    <RankBadge rank={placement.rank} medal={placement.medal} />
+                }
                 isEmphasized
                 hasChevron
                 onPress={() => onOpenBoard(placement.boardId, puzzleDay)}
@@ -111,11 +95,4 @@ export function ScoreBoardRows({
 
 const styles = StyleSheet.create({
     nested: { borderRadius: 0 },
-    badge: {
-        width: LEADING_SIZE,
-        height: LEADING_SIZE,
-        alignItems: 'center',
-        justifyContent: 'center',
-        borderRadius: radius.full,
-    },
 });

@@ -1,4 +1,9 @@
-import { formatAverage, formatNumber, type GameId } from '@daymedal/domain';
+import {
+    formatAverage,
+    formatAverageLabel,
+    formatNumber,
+    type GameId,
+} from '@daymedal/domain';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -54,7 +59,7 @@ function Figures({ gameId, stats }: StatsProps): ReactNode {
         { label: 'Wins', value: formatNumber(stats.winCount) },
         { label: 'Best streak', value: formatNumber(stats.bestStreak) },
         {
-            label: 'Average',
+            label: formatAverageLabel(gameId),
             value:
                 stats.average === null
                     ? null

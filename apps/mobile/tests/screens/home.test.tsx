@@ -31,7 +31,7 @@ const BOOK_CLUB = createBoardSummary({
     name: 'Book club',
     gameId: 'connections',
 });
-const HALF_A_DAY_MS = 12 * 3_600_000;
+const DAY_MS = 86_400_000;
 
 function getRowNames() {
     return screen
@@ -154,7 +154,7 @@ describe('not played today', () => {
             answers: { getHome: createHome([FAMILY], ['wordle']) },
         });
         await phone.setOnline(false);
-        jest.setSystemTime(Date.now() + HALF_A_DAY_MS);
+        jest.setSystemTime(Date.now() + DAY_MS / 2);
 
         await advanceTime(60_000);
 
@@ -178,6 +178,42 @@ describe('not played today', () => {
         await advanceTime(60_000);
 
         expect(server.getRequests('getHome')).toHaveLength(2);
+    });
+});
+
+describe('a phone whose clock is wrong', () => {
+    async function renderWithClockError(errorMs: number, home = createHome()) {
+        jest.setSystemTime(Date.now() + errorMs);
+        const app = await renderApp({ answers: { getHome: home } });
+        app.server.state.clockOffsetMs = -errorMs;
+        await app.restartApp();
+        await screen.findByText('Family');
+        return app;
+    }
+
+    it('keeps the server’s puzzle day when it is a day ahead', async () => {
+        await renderWithClockError(DAY_MS, createHome([FAMILY], ['wordle']));
+
+        expect(screen.getByText('Sunday, January 10')).toBeOnTheScreen();
+        expect(screen.queryByText('Not played today')).toBeNull();
+    });
+
+    it('does not refetch each minute when it is a day ahead', async () => {
+        const { server } = await renderWithClockError(DAY_MS);
+        const requestCount = server.getRequests('getHome').length;
+
+        await advanceTime(120_000);
+
+        expect(server.getRequests('getHome')).toHaveLength(requestCount);
+    });
+
+    it('accepts today’s result when it is two days behind', async () => {
+        const { phone } = await renderWithClockError(-2 * DAY_MS);
+        phone.state.clipboardText = 'Wordle 2,031 3/6';
+
+        await pressButton('Paste a score');
+
+        expect(await screen.findByText('Today · No. 2,031')).toBeOnTheScreen();
     });
 });
 
@@ -283,6 +319,26 @@ describe('long press', () => {
             await screen.findByText('Couldn’t mute the leaderboard.')
         ).toBeOnTheScreen();
         expect(screen.queryByRole('button', { name: /muted/ })).toBeNull();
+    });
+
+    it('does not carry the Leave confirmation of a removed board to another', async () => {
+        const { server } = await renderApp({
+            answers: { getHome: createHome([FAMILY, BOOK_CLUB]) },
+        });
+        await selectMenuAction('Leave');
+        server.answers.getHome = createHome([BOOK_CLUB]);
+        await server.emit('board:changed', {
+            boardId: BOOK_CLUB.id,
+            change: 'activity',
+        });
+        await advanceTime(1000);
+
+        await userEvent.longPress(
+            screen.getByRole('button', { name: /^Book club/ })
+        );
+
+        expect(await screen.findByText('Mark unread')).toBeOnTheScreen();
+        expect(screen.queryByText('Leave “Book club”?')).toBeNull();
     });
 
     it('leaves after a confirmation', async () => {

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { navigationRef } from '@/navigation/routes';
 import { setUser, useTokenStore } from '@/stores/sessionStore';
@@ -82,6 +82,23 @@ describe('a link while signed in', () => {
         await phone.openLink(INVITE_URL);
 
         await expectLeaderboardOpen();
+    });
+
+    it('closes an open sheet before it opens Join', async () => {
+        const { phone } = await renderApp({ answers: ANSWERS });
+        await userEvent.longPress(
+            await screen.findByRole('button', { name: /^Family/ })
+        );
+        await screen.findByText('Mark unread');
+
+        await phone.openLink(INVITE_URL);
+        await advanceTime(500);
+        await advanceTime(500);
+
+        expect(getCurrentRoute().name).toBe('Join');
+        expect(
+            screen.queryByText('Mark unread', { includeHiddenElements: true })
+        ).toBeNull();
     });
 
     it('ignores the URL of the share extension', async () => {

@@ -163,6 +163,19 @@ describe('the preview', () => {
         expect(queryJoinButton()).toBeNull();
     });
 
+    it('offers Paste for another code beside a full board', async () => {
+        const { phone } = await renderJoin({
+            getInvite: { ...PREVIEW, memberCount: 50 },
+        });
+        await typeCode('abcd1234');
+        await screen.findByText('Board full (50)');
+        phone.state.clipboardText = INVITE_URL;
+
+        await pressButton('Paste');
+
+        expect(getField()).toHaveDisplayValue('KQTM-4827');
+    });
+
     it('offers no Join to a user with 100 boards', async () => {
         const boards = Array.from({ length: 100 }, (_, index) =>
             createBoardSummary({ id: `board-${index}` })

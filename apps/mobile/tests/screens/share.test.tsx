@@ -191,6 +191,20 @@ describe('a share before sign-in', () => {
         await expectText(POSTED_TOAST);
     });
 
+    it('posts although the remembered invite keeps failing', async () => {
+        const { server, phone } = await shareText(
+            WORDLE_TEXT,
+            { joinBoard: createRefusal(500, 'internalError', '') },
+            null
+        );
+        await phone.shareText(INVITE_TEXT);
+        await signIn(server, createUser());
+
+        await advanceTime(15_000);
+
+        await expectText(POSTED_TOAST);
+    });
+
     it('remembers an invite', async () => {
         await shareText(INVITE_TEXT, {}, null);
 
@@ -284,6 +298,19 @@ describe('a pending score', () => {
         await pressButton('Retry Wordle 3/6');
 
         await expectText(POSTED_TOAST);
+    });
+
+    it('can be discarded on Home while the server keeps failing on it', async () => {
+        const { server } = await shareText(WORDLE_TEXT, {
+            postScore: createRefusal(500, 'internalError', 'Try again.'),
+        });
+        await expectText('Daymedal couldn’t take it yet. Trying again shortly');
+
+        await pressButton('Discard Wordle 3/6');
+        const attemptCount = getSentIds(server).length;
+        await advanceTime(60_000);
+
+        expect(getSentIds(server)).toHaveLength(attemptCount);
     });
 
     it('survives an expired session for the same user', async () => {

@@ -56,7 +56,7 @@ function matchOperation(config: InternalAxiosRequestConfig): FakeRequest {
 export function createFakeServer(answers: Answers) {
     const requests: FakeRequest[] = [];
     const events = new EventEmitter();
-    const state = { isReachable: true };
+    const state = { isReachable: true, clockOffsetMs: 0 };
 
     async function answerRequest(request: FakeRequest) {
         if (!state.isReachable) {
@@ -74,7 +74,8 @@ export function createFakeServer(answers: Answers) {
     }
 
     async function sendHttpRequest(config: InternalAxiosRequestConfig) {
-        const response = { config, headers: {}, statusText: '' };
+        const date = new Date(Date.now() + state.clockOffsetMs).toUTCString();
+        const response = { config, headers: { date }, statusText: '' };
         const request = matchOperation(config);
         try {
             return {

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { toast } from 'sonner-native';
 
+import { useClockStore } from '@/stores/clockStore';
 import { PERSISTED_STORES } from '@/stores/registry';
 import { useTokenStore } from '@/stores/sessionStore';
 
@@ -14,6 +15,7 @@ export async function resetMemory() {
         await store.setState(store.getInitialState());
     }
     useTokenStore.setState({ token: null });
+    useClockStore.setState({ offsetMs: 0 });
     onlineManager.setOnline(true);
     focusManager.setFocused(true);
     toast.dismiss();

@@ -19,7 +19,7 @@ export function refuseInvalidValue(
 ): ParseFailure {
     return {
         reason: 'invalidValue',
-        message: `This ${gameName} result isn't possible. ${rule}`,
+        message: `This ${gameName} result isn’t possible. ${rule}`,
     };
 }
 
