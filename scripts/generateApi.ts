@@ -25,7 +25,11 @@ const document = execFileSync(
 emitFile(SERVER_DOCUMENT_PATH, document);
 emitFile(APP_DOCUMENT_PATH, document);
 
-const typeSections = await generateTypesForDocument(SERVER_DOCUMENT_PATH, {
+// The generator would spell out an array with `maxItems` as a tuple.
+const definition = JSON.parse(document, (key, value: unknown) =>
+    key === 'maxItems' ? undefined : value
+) as Parameters<typeof generateTypesForDocument>[0];
+const typeSections = await generateTypesForDocument(definition, {
     transformOperationName: (name) => name,
 });
 emitFile(APP_TYPES_PATH, `${typeSections.join('\n')}\n`);

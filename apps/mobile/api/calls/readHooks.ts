@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { useServices } from '@/api/services';
-import type { Paths, ReadPosition } from '@/api/types';
+import type { ReadPosition } from '@/api/types';
 
 // A failed write only leaves the unread dot on, so neither hook reports it.
 // The server announces a changed read state with `board:changed`.
@@ -26,9 +26,6 @@ export function useCreateReadMarks(): UseMutationResult<
     const { api } = useServices();
     return useMutation({
         mutationFn: (scoreIds: string[]) =>
-            // The generated type spells the limit of 500 ids as a tuple.
-            api.createReadMarks(null, {
-                scoreIds,
-            } as Paths.CreateReadMarks.RequestBody),
+            api.createReadMarks(null, { scoreIds }),
     });
 }
