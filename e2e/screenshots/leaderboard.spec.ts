@@ -3,11 +3,12 @@ import dayjs from 'dayjs';
 import { EventEmitter, once } from 'node:events';
 
 import { type Account, createWordleText } from '../support/account';
+import { captureFallbacks, LEADERBOARD_URL } from '../support/fallbacks';
 import type { Phone } from '../support/phone';
+import { scrollToText } from '../support/scroll';
 import { test } from '../support/test';
 
 const LONG_NAME = 'Maximiliana Wolfeschlegelstein';
-const LEADERBOARD_URL = /\/boards\/[\w-]+(\?.*)?$/;
 
 async function createAccounts(
     createAccount: (name: string) => Promise<Account>,
@@ -18,12 +19,6 @@ async function createAccounts(
         accounts.push(await createAccount(name));
     }
     return accounts;
-}
-
-/** Scrolls at the smallest size, so that `text` is in view at every size. */
-async function scrollTo(phone: Phone, text: string) {
-    await phone.page.setViewportSize({ width: 320, height: 640 });
-    await phone.getText(text).evaluate((element) => element.scrollIntoView());
 }
 
 async function dismissSheet(phone: Phone) {
@@ -82,7 +77,7 @@ test('Leaderboard, its sheets and its settings', async ({
     await phone.longPressButton(/^3rd, Sam/);
     await phone.capture('leaderboard-reaction-sheet');
     await dismissSheet(phone);
-    await scrollTo(phone, 'All wins');
+    await scrollToText(phone, 'All wins');
     await phone.capture('leaderboard-week');
 
     await phone.pressButton('Previous day');
@@ -101,6 +96,9 @@ test('Leaderboard, its sheets and its settings', async ({
     await phone.page.getByLabel('Leaderboard name').fill(' ');
     await phone.pressButton('Save name');
     await phone.capture('board-settings-name-error');
+    await phone.page.evaluate('navigationRef.goBack()');
+    await phone.expectText('Discard the new name?');
+    await phone.capture('board-settings-discard');
 });
 
 test('Leaderboard through a day', async ({ createAccount, openPhone }) => {
@@ -173,6 +171,19 @@ test('Leaderboard loading, failed, offline and with a queued score', async ({
     await phone.capture('board-settings-member');
 });
 
+test('Leaderboard settings without data', async ({
+    createAccount,
+    openPhone,
+}) => {
+    const alex = await createAccount('Alex');
+    const { id: boardId } = await alex.createBoard();
+    const phone = await openPhone({ account: alex });
+
+    await captureFallbacks(phone, 'board-settings', LEADERBOARD_URL, () =>
+        phone.navigate('BoardSettings', { boardId })
+    );
+});
+
 test('Leaderboard of 50 members with 12 golds', async ({
     createAccount,
     openPhone,
@@ -200,7 +211,7 @@ test('Leaderboard of 50 members with 12 golds', async ({
     await phone.pressButton(/^Gold: /);
     await phone.capture('leaderboard-tie-sheet');
     await dismissSheet(phone);
-    await scrollTo(phone, 'All wins');
+    await scrollToText(phone, 'All wins');
     await phone.capture('leaderboard-12-golds-week');
     await phone.pressButton('Leaderboard settings');
     await phone.capture('board-settings-50-members');

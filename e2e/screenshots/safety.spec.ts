@@ -1,4 +1,6 @@
 import { openChat } from '../support/chat';
+import { captureFallbacks, LEADERBOARD_URL } from '../support/fallbacks';
+import { scrollToText } from '../support/scroll';
 import { test } from '../support/test';
 
 const LONG_NAME = 'Wilhelmina Montgomery-Wolfgang';
@@ -57,9 +59,7 @@ test('Report', async ({ createAccount, openPhone }) => {
     await phone.capture('report-message');
 
     await details.fill('Posts this every morning. '.repeat(20));
-    await phone
-        .getText('Use 500 characters or fewer.')
-        .scrollIntoViewIfNeeded();
+    await scrollToText(phone, 'Use 500 characters or fewer.');
     await phone.capture('report-too-long');
 
     await details.fill('Posts this every morning.');
@@ -80,4 +80,15 @@ test('Report', async ({ createAccount, openPhone }) => {
     await phone.pressButton(`Block ${LONG_NAME}`);
     await phone.expectText(`${LONG_NAME} is blocked`);
     await phone.capture('report-sent-blocked');
+});
+
+test('Report without data', async ({ createAccount, openPhone }) => {
+    const alex = await createAccount('Alex');
+    const sam = await createAccount('Sam');
+    const { id: boardId } = await alex.createBoard('Family', 'wordle', [sam]);
+    const phone = await openPhone({ account: alex });
+
+    await captureFallbacks(phone, 'report', LEADERBOARD_URL, () =>
+        phone.navigate('Report', { boardId, userId: sam.id })
+    );
 });

@@ -1,4 +1,5 @@
 import {
+    countCodePoints,
     getNameError,
     MAX_BOARD_NAME_LENGTH,
     normalizeName,
@@ -12,6 +13,8 @@ import { showSuccessToast } from '@/toast';
 
 export interface RenameForm {
     name: string;
+    /** Of the name as it would be saved. */
+    nameLength: number;
     error: string | null;
     isChanged: boolean;
     isSaving: boolean;
@@ -25,10 +28,10 @@ export function useRenameForm(boardId: string, savedName: string): RenameForm {
     const [draft, setDraft] = useState<string | null>(null);
     const [error, setError] = useState<string | null>(null);
     const name = draft ?? savedName;
-    const isChanged = normalizeName(name) !== savedName;
+    const normalizedName = normalizeName(name);
+    const isChanged = normalizedName !== savedName;
 
     function save(): void {
-        const normalizedName = normalizeName(name);
         const nameError = getNameError(normalizedName, MAX_BOARD_NAME_LENGTH);
         setError(nameError);
         if (nameError || !isChanged || renameBoard.isPending) {
@@ -36,7 +39,8 @@ export function useRenameForm(boardId: string, savedName: string): RenameForm {
         }
         renameBoard.mutate(normalizedName, {
             onSuccess() {
-                setDraft(null);
+                // Text typed during the request stays, as an unsaved change.
+                setDraft((current) => (current === name ? null : current));
                 Keyboard.dismiss();
                 showSuccessToast('Name saved.');
             },
@@ -46,6 +50,7 @@ export function useRenameForm(boardId: string, savedName: string): RenameForm {
 
     return {
         name,
+        nameLength: countCodePoints(normalizedName),
         error,
         isChanged,
         isSaving: renameBoard.isPending,

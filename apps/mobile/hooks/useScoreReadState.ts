@@ -25,7 +25,7 @@ export function useScoreReadState(
     const isInForeground = useIsInForeground();
     const isActive = isFocused && isInForeground && isOnline;
     const { mutate: updateReadPosition } = useUpdateReadPosition(boardId);
-    const { mutate: createReadMarks } = useCreateReadMarks();
+    const { mutateAsync: createReadMarks } = useCreateReadMarks();
     const markedIdsRef = useRef(new Set<string>());
     const sequence = leaderboard?.activitySequence;
     const ranking = leaderboard?.ranking;
@@ -44,10 +44,9 @@ export function useScoreReadState(
             .filter((scoreId) => !markedIds.has(scoreId));
         if (isActive && scoreIds.length > 0) {
             scoreIds.forEach((scoreId) => markedIds.add(scoreId));
-            createReadMarks(scoreIds, {
-                onError: () =>
-                    scoreIds.forEach((scoreId) => markedIds.delete(scoreId)),
-            });
+            createReadMarks(scoreIds).catch(() =>
+                scoreIds.forEach((scoreId) => markedIds.delete(scoreId))
+            );
         }
     }, [isActive, ranking, viewerId, createReadMarks]);
 }

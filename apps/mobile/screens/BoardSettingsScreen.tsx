@@ -1,18 +1,11 @@
-import {
-    countCodePoints,
-    getGame,
-    MAX_BOARD_NAME_LENGTH,
-} from '@daymedal/domain';
-import {
-    type NavigationAction,
-    usePreventRemove,
-} from '@react-navigation/native';
+import { getGame, MAX_BOARD_NAME_LENGTH } from '@daymedal/domain';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { useLeaderboardQuery } from '@/api/calls/leaderboardHooks';
 import {
-    useRemoveMember,
+    useLeaveBoard,
+    useMemberRemovals,
     useUpdateMembership,
 } from '@/api/calls/membershipHooks';
 import type { Leaderboard } from '@/api/types';
@@ -21,17 +14,17 @@ import { MemberSection } from '@/components/boards/MemberSection';
 import { GameTile } from '@/components/games/GameTile';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { DiscardSheet } from '@/components/ui/DiscardSheet';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Row, SwitchRow } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { TextField } from '@/components/ui/TextField';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useRenameForm } from '@/hooks/useRenameForm';
 import { useSheet } from '@/hooks/useSheet';
 import { useUser } from '@/hooks/useUser';
 import type { ScreenProps } from '@/navigation/routes';
-import { showSuccessToast } from '@/toast';
 
 type Props = ScreenProps<'BoardSettings'>;
 
@@ -40,7 +33,7 @@ export function BoardSettingsScreen({ navigation, route }: Props): ReactNode {
     return query.data ? (
         <BoardSettings board={query.data} navigation={navigation} />
     ) : (
-        <Screen hasOfflineBanner>
+        <Screen>
             <QueryFallback
                 query={query}
                 skeleton={<SkeletonRows rowCount={5} />}
@@ -71,22 +64,11 @@ function BoardSettings({
     const { id: viewerId } = useUser();
     const renameForm = useRenameForm(boardId, board.name);
     const updateMembership = useUpdateMembership();
-    const removeMember = useRemoveMember();
+    const leaveBoard = useLeaveBoard(viewerId);
+    const { removingUserIds, removeMember } = useMemberRemovals(boardId);
     const leaveSheet = useSheet();
-    const discardSheet = useSheet<NavigationAction>();
     const gameName = getGame(board.gameId).name;
-    const removingUserId = removeMember.isPending
-        ? removeMember.variables.userId
-        : undefined;
-
-    usePreventRemove(renameForm.isChanged, ({ data: { action } }) => {
-        // The app resets the stack when the board is gone or a link opens.
-        if (action.type === 'RESET') {
-            navigation.dispatch(action);
-        } else {
-            discardSheet.open(action);
-        }
-    });
+    const discardGuard = useDiscardGuard(renameForm.isChanged);
 
     return (
         <Screen
@@ -104,9 +86,10 @@ function BoardSettings({
             {board.creatorId === viewerId ? (
                 <TextField
                     label="Leaderboard name"
-                    hint={`${countCodePoints(renameForm.name)}/${MAX_BOARD_NAME_LENGTH}`}
+                    hint={`${renameForm.nameLength}/${MAX_BOARD_NAME_LENGTH}`}
                     value={renameForm.name}
                     error={renameForm.error}
+                    autoComplete="off"
                     returnKeyType="done"
                     onChangeText={renameForm.setName}
                     onSubmitEditing={renameForm.save}
@@ -142,50 +125,35 @@ function BoardSettings({
             <MemberSection
                 board={board}
                 viewerId={viewerId}
-                removingUserId={removingUserId}
+                removingUserIds={removingUserIds}
                 onSelect={(userId) =>
                     navigation.navigate('MemberStats', { boardId, userId })
                 }
-                onRemove={({ userId, name }) =>
-                    removeMember.mutate(
-                        { boardId, userId },
-                        {
-                            onSuccess: () =>
-                                showSuccessToast(`${name} was removed.`),
-                        }
-                    )
-                }
+                onRemove={removeMember}
             />
             <RowGroup>
                 <Row
                     title="Leave leaderboard"
                     icon="logout"
                     isDestructive
-                    trailing={
-                        removingUserId === viewerId && <ActivityIndicator />
+                    trailing={leaveBoard.isPending && <ActivityIndicator />}
+                    onPress={
+                        leaveBoard.isPending
+                            ? undefined
+                            : () => leaveSheet.open()
                     }
-                    onPress={() => leaveSheet.open()}
                 />
             </RowGroup>
             <LeaveBoardSheet
                 sheet={leaveSheet}
                 boardName={board.name}
                 consequence={getLeaveConsequence(board, viewerId)}
-                onConfirm={() =>
-                    removeMember.mutate({ boardId, userId: viewerId })
-                }
+                onConfirm={() => leaveBoard.mutate(boardId)}
             />
-            <ConfirmSheet
-                sheet={discardSheet}
+            <DiscardSheet
+                guard={discardGuard}
                 title="Discard the new name?"
                 description={`The leaderboard will still be called “${board.name}”.`}
-                confirmLabel="Discard"
-                cancelLabel="Keep editing"
-                isDestructive
-                onConfirm={() =>
-                    discardSheet.subject &&
-                    navigation.dispatch(discardSheet.subject)
-                }
             />
         </Screen>
     );

@@ -1,16 +1,12 @@
-import {
-    type NavigationAction,
-    usePreventRemove,
-} from '@react-navigation/native';
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { NameField } from '@/components/profile/NameField';
 import { Button } from '@/components/ui/Button';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { DiscardSheet } from '@/components/ui/DiscardSheet';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useNameForm } from '@/hooks/useNameForm';
-import { useSheet } from '@/hooks/useSheet';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function EditNameScreen({
@@ -18,11 +14,8 @@ export function EditNameScreen({
 }: ScreenProps<'EditName'>): ReactNode {
     const [isSaved, setIsSaved] = useState(false);
     const form = useNameForm(() => setIsSaved(true));
-    const discardSheet = useSheet<NavigationAction>();
 
-    usePreventRemove(form.hasChanges && !isSaved, ({ data }) =>
-        discardSheet.open(data.action)
-    );
+    const discardGuard = useDiscardGuard(form.hasChanges && !isSaved);
 
     // In an effect, so that the guard above is off before the screen closes.
     useEffect(() => {
@@ -45,17 +38,10 @@ export function EditNameScreen({
             <Text variant="caption" color="secondaryText" isCentered>
                 Only your groups see it.
             </Text>
-            <ConfirmSheet
-                sheet={discardSheet}
+            <DiscardSheet
+                guard={discardGuard}
                 title="Discard your new name?"
                 description="It hasn’t been saved."
-                confirmLabel="Discard"
-                cancelLabel="Keep editing"
-                isDestructive
-                onConfirm={() =>
-                    discardSheet.subject &&
-                    navigation.dispatch(discardSheet.subject)
-                }
             />
         </Screen>
     );

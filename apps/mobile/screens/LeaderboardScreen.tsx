@@ -55,7 +55,8 @@ export function LeaderboardScreen({
         navigation.setOptions({
             title: headerBoard?.name ?? 'Leaderboard',
             headerTitle:
-                headerBoard && (() => <BoardHeaderTitle board={headerBoard} />),
+                headerBoard &&
+                (() => <BoardHeaderTitle board={headerBoard} hasButtons />),
             headerRight: () => (
                 <LeaderboardHeaderButtons
                     onInvite={() => navigation.navigate('Invite', { boardId })}
@@ -81,7 +82,7 @@ export function LeaderboardScreen({
 
     return (
         <Screen
-            hasOfflineBanner
+            hasOfflineBanner={selection !== undefined}
             refreshControl={<RefreshControl {...pullToRefresh} />}
             footer={
                 <LeaderboardFooter

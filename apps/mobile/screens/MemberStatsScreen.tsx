@@ -1,7 +1,6 @@
 import { type ReactNode, useLayoutEffect } from 'react';
 import { RefreshControl } from 'react-native';
 
-import { useLeaderboardQuery } from '@/api/calls/leaderboardHooks';
 import { useMemberStatsQuery } from '@/api/calls/statsHooks';
 import { hasErrorCode } from '@/api/errors';
 import { BoardHeaderTitle } from '@/components/boards/BoardHeaderTitle';
@@ -12,6 +11,7 @@ import { MemberSummary } from '@/components/stats/MemberSummary';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { useBoardMember } from '@/hooks/useBoardMember';
 import { useMemberBlock } from '@/hooks/useMemberBlock';
 import { usePlayGame } from '@/hooks/usePlayGame';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
@@ -32,14 +32,13 @@ export function MemberStatsScreen({
 }: ScreenProps<'MemberStats'>): ReactNode {
     const { boardId, userId } = route.params;
     const isViewer = useUser().id === userId;
-    const boardQuery = useLeaderboardQuery(boardId);
+    const { boardQuery, member, hasLeft } = useBoardMember(boardId, userId);
     const statsQuery = useMemberStatsQuery(boardId, userId);
     const pullToRefresh = usePullToRefresh(statsQuery.refetch);
     const block = useMemberBlock(userId);
     const playGame = usePlayGame();
     const board = boardQuery.data;
     const stats = statsQuery.data;
-    const member = board?.members.find((item) => item.userId === userId);
 
     useLayoutEffect(() => {
         navigation.setOptions({
@@ -47,14 +46,12 @@ export function MemberStatsScreen({
         });
     }, [navigation, board]);
 
-    // A cached list of members can predate a join, so a refetch is awaited.
-    const hasLeft =
-        hasErrorCode(statsQuery.error, 'memberNotFound') ||
-        (board && !member && !boardQuery.isFetching);
-    if (hasLeft || !board || !member) {
+    const isFormerMember =
+        hasLeft || hasErrorCode(statsQuery.error, 'memberNotFound');
+    if (isFormerMember || !board || !member) {
         return (
             <Screen>
-                {hasLeft ? (
+                {isFormerMember ? (
                     <FormerMemberView onGoBack={() => navigation.goBack()} />
                 ) : (
                     <QueryFallback query={boardQuery} skeleton={SKELETON} />

@@ -8,10 +8,6 @@ import {
     MAX_BOARD_NAME_LENGTH,
     normalizeName,
 } from '@daymedal/domain';
-import {
-    type NavigationAction,
-    usePreventRemove,
-} from '@react-navigation/native';
 import { type ReactNode, useRef, useState } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 
@@ -20,13 +16,13 @@ import { getErrorMessage } from '@/api/errors';
 import type { Board } from '@/api/types';
 import { GamePicker } from '@/components/games/GamePicker';
 import { Button } from '@/components/ui/Button';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { DiscardSheet } from '@/components/ui/DiscardSheet';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { TextField } from '@/components/ui/TextField';
 import { playHaptic } from '@/haptics';
-import { useSheet } from '@/hooks/useSheet';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { openAboveHome, type ScreenProps } from '@/navigation/routes';
 
 /** The leaderboard goes under Invite, so that closing Invite reveals it. */
@@ -39,30 +35,18 @@ function openInvite({ id: boardId }: Board): void {
     );
 }
 
-export function NewBoardScreen({
-    navigation,
-    route,
-}: ScreenProps<'NewBoard'>): ReactNode {
+export function NewBoardScreen({ route }: ScreenProps<'NewBoard'>): ReactNode {
     const [gameId, setGameId] = useState(route.params?.gameId ?? GAMES[0].id);
     const [nameText, setNameText] = useState('');
     const [isSubmitted, setIsSubmitted] = useState(false);
     const nameInputRef = useRef<TextInput>(null);
     const createMutation = useCreateBoard();
-    const discardSheet = useSheet<NavigationAction>();
 
     const name = normalizeName(nameText);
     const nameError = getNameError(name, MAX_BOARD_NAME_LENGTH);
     const isSaving = createMutation.isPending || createMutation.isSuccess;
 
-    usePreventRemove(!isBlank(name), ({ data: { action } }) => {
-        // A reset comes from the app, such as opening the created board.
-        if (action.type === 'RESET') {
-            navigation.dispatch(action);
-        } else {
-            Keyboard.dismiss();
-            discardSheet.open(action);
-        }
-    });
+    const discardGuard = useDiscardGuard(!isBlank(name));
 
     function selectGame(nextGameId: GameId): void {
         playHaptic('selection');
@@ -114,17 +98,10 @@ export function NewBoardScreen({
             <Section title="Pick a game" detail="Today’s scores are filled in">
                 <GamePicker selectedGameId={gameId} onSelect={selectGame} />
             </Section>
-            <ConfirmSheet
-                sheet={discardSheet}
+            <DiscardSheet
+                guard={discardGuard}
                 title="Discard this leaderboard?"
                 description={`${name} hasn’t been created yet.`}
-                confirmLabel="Discard"
-                cancelLabel="Keep editing"
-                isDestructive
-                onConfirm={() =>
-                    discardSheet.subject &&
-                    navigation.dispatch(discardSheet.subject)
-                }
             />
         </Screen>
     );

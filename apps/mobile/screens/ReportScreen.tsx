@@ -1,23 +1,18 @@
-import {
-    type NavigationAction,
-    usePreventRemove,
-} from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { Keyboard } from 'react-native';
 
-import { useLeaderboardQuery } from '@/api/calls/leaderboardHooks';
 import { useReportedText } from '@/api/calls/safetyHooks';
 import { ReportFormView } from '@/components/safety/ReportFormView';
 import { ReportSentView } from '@/components/safety/ReportSentView';
 import { ReportSubject } from '@/components/safety/ReportSubject';
 import { FormerMemberView } from '@/components/stats/FormerMemberView';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { DiscardSheet } from '@/components/ui/DiscardSheet';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton, SkeletonRows } from '@/components/ui/Skeleton';
+import { useBoardMember } from '@/hooks/useBoardMember';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useMemberBlock } from '@/hooks/useMemberBlock';
 import { useReportForm } from '@/hooks/useReportForm';
-import { useSheet } from '@/hooks/useSheet';
 import type { ScreenProps } from '@/navigation/routes';
 
 const SKELETON = (
@@ -33,34 +28,28 @@ export function ReportScreen({
     route,
 }: ScreenProps<'Report'>): ReactNode {
     const { boardId, userId, messageId } = route.params;
-    const boardQuery = useLeaderboardQuery(boardId);
+    const {
+        boardQuery,
+        member: currentMember,
+        hasLeft,
+    } = useBoardMember(boardId, userId);
     const messageText = useReportedText(boardId, messageId);
     const form = useReportForm(route.params);
     const block = useMemberBlock(userId);
-    const discardSheet = useSheet<NavigationAction>();
     const board = boardQuery.data;
 
     // Held in state, so that the form stays if the member leaves meanwhile.
-    const currentMember = board?.members.find((item) => item.userId === userId);
     const [member, setMember] = useState(currentMember);
     if (currentMember && !member) {
         setMember(currentMember);
     }
 
-    usePreventRemove(form.hasUnsentText, ({ data: { action } }) => {
-        // The app resets the stack when the board is gone or a link opens.
-        if (action.type === 'RESET') {
-            navigation.dispatch(action);
-        } else {
-            Keyboard.dismiss();
-            discardSheet.open(action);
-        }
-    });
+    const discardGuard = useDiscardGuard(form.hasUnsentText);
 
     if (!board || !member) {
         return (
             <Screen>
-                {board && !boardQuery.isFetching ? (
+                {hasLeft ? (
                     <FormerMemberView onGoBack={() => navigation.goBack()} />
                 ) : (
                     <QueryFallback query={boardQuery} skeleton={SKELETON} />
@@ -89,17 +78,10 @@ export function ReportScreen({
                     />
                 }
             />
-            <ConfirmSheet
-                sheet={discardSheet}
+            <DiscardSheet
+                guard={discardGuard}
                 title="Discard this report?"
                 description="What you wrote hasn’t been sent."
-                confirmLabel="Discard"
-                cancelLabel="Keep editing"
-                isDestructive
-                onConfirm={() =>
-                    discardSheet.subject &&
-                    navigation.dispatch(discardSheet.subject)
-                }
             />
         </>
     );

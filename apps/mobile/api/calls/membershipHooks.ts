@@ -2,6 +2,7 @@ import {
     type QueryClient,
     useMutation,
     type UseMutationResult,
+    useMutationState,
 } from '@tanstack/react-query';
 
 import {
@@ -12,21 +13,18 @@ import {
     updateCachedLeaderboards,
 } from '@/api/boardCache';
 import { reportBoardRemoval } from '@/api/boardRemovals';
-import { getErrorMessage } from '@/api/errors';
+import { getErrorMessage, hasErrorCode } from '@/api/errors';
 import { queryKeys } from '@/api/queryKeys';
 import { useServices } from '@/api/services';
-import type { MembershipChanges } from '@/api/types';
-import { useUserStore } from '@/stores/sessionStore';
-import { showErrorToast } from '@/toast';
+import type { Member, MembershipChanges } from '@/api/types';
+import { createWriteTracker } from '@/api/writeSeries';
+import { showErrorToast, showSuccessToast } from '@/toast';
 
 export interface MembershipUpdate extends MembershipChanges {
     boardId: string;
 }
 
-export interface MemberRemoval {
-    boardId: string;
-    userId: string;
-}
+const beginWrite = createWriteTracker<MembershipUpdate>();
 
 function applyUpdate(
     queryClient: QueryClient,
@@ -87,50 +85,80 @@ export function useUpdateMembership(): UseMutationResult<
                     (queryKey) => queryClient.cancelQueries({ queryKey })
                 )
             );
-            const rollback = createRollback(queryClient, update);
+            const series = beginWrite(
+                queryClient,
+                `${update.boardId}:${update.muted === undefined ? 'manualUnread' : 'muted'}`,
+                createRollback(queryClient, update)
+            );
             applyUpdate(queryClient, update);
-            return rollback;
+            return series;
         },
-        onError(error, update, rollback) {
-            if (rollback) {
-                applyUpdate(queryClient, rollback);
-            }
+        onSuccess(_result, update, series) {
+            series.savedValue = update;
+        },
+        onError(error, update) {
             showErrorToast(getFailureMessage(update), {
                 description: getErrorMessage(error),
             });
         },
-        onSettled(_result, _error, { boardId }) {
-            invalidateHomeAndStandings(queryClient, boardId);
+        onSettled(_result, _error, { boardId }, series) {
+            if (series?.endWrite()) {
+                applyUpdate(queryClient, series.savedValue);
+                invalidateHomeAndStandings(queryClient, boardId);
+            }
         },
     });
 }
 
-/** Leaves the board when `userId` is the user's own; a failure shows a toast. */
-export function useRemoveMember(): UseMutationResult<
-    unknown,
-    Error,
-    MemberRemoval
-> {
-    const { api, queryClient } = useServices();
-    const ownUserId = useUserStore((state) => state.user?.id);
+/** `mutate` takes the board's id; a failure shows a toast. */
+export function useLeaveBoard(
+    userId: string
+): UseMutationResult<unknown, Error, string> {
+    const { api } = useServices();
     return useMutation({
-        mutationFn: ({ boardId, userId }: MemberRemoval) =>
+        mutationFn: (boardId: string) =>
             api.removeMember({ id: boardId, userId }),
-        async onSuccess(_result, { boardId, userId }) {
-            if (userId === ownUserId) {
-                reportBoardRemoval({ boardId, reason: 'left' });
+        onSuccess: (_result, boardId) =>
+            reportBoardRemoval({ boardId, reason: 'left' }),
+        onError(error, boardId) {
+            if (hasErrorCode(error, 'boardNotFound')) {
+                reportBoardRemoval({ boardId, reason: 'unknown' });
             } else {
-                await queryClient.invalidateQueries({
-                    queryKey: queryKeys.board(boardId),
+                showErrorToast('Couldn’t leave the leaderboard.', {
+                    description: getErrorMessage(error),
                 });
             }
         },
-        onError: (error, { userId }) =>
-            showErrorToast(
-                userId === ownUserId
-                    ? 'Couldn’t leave the leaderboard.'
-                    : 'Couldn’t remove the member.',
-                { description: getErrorMessage(error) }
-            ),
     });
+}
+
+export interface MemberRemovals {
+    /** The members whose removal is in flight. */
+    removingUserIds: string[];
+    removeMember: (member: Member) => void;
+}
+
+export function useMemberRemovals(boardId: string): MemberRemovals {
+    const { api, queryClient } = useServices();
+    const mutationKey = ['removeMember', boardId];
+    const { mutate } = useMutation({
+        mutationKey,
+        mutationFn: ({ userId }: Member) =>
+            api.removeMember({ id: boardId, userId }),
+        async onSuccess(_result, { name }) {
+            await queryClient.invalidateQueries({
+                queryKey: queryKeys.board(boardId),
+            });
+            showSuccessToast(`${name} was removed.`);
+        },
+        onError: (error, { name }) =>
+            showErrorToast(`Couldn’t remove ${name}.`, {
+                description: getErrorMessage(error),
+            }),
+    });
+    const removingUserIds = useMutationState({
+        filters: { mutationKey, status: 'pending' },
+        select: ({ state }) => (state.variables as Member).userId,
+    });
+    return { removingUserIds, removeMember: mutate };
 }

@@ -1,11 +1,11 @@
 import type { ReactionInput } from '@daymedal/domain';
 import { useMutation } from '@tanstack/react-query';
-import { useRef } from 'react';
 
 import { getErrorMessage, hasErrorCode } from '@/api/errors';
 import { setCachedReaction } from '@/api/reactionCache';
 import { useServices } from '@/api/services';
 import type { Reaction } from '@/api/types';
+import { createWriteTracker, type WriteSeries } from '@/api/writeSeries';
 import { playHaptic } from '@/haptics';
 import { findUserReaction, type ReactionKey } from '@/lib/reactions';
 import { useUserStore } from '@/stores/sessionStore';
@@ -16,19 +16,14 @@ export interface ReactionToggle extends Omit<ReactionInput, 'boardId'> {
     reactions: Reaction[];
 }
 
-/** Shared by the requests in flight for one target. */
-interface TargetState {
-    /** What the server last confirmed: the id to delete and the rollback value. */
-    savedReaction: Reaction | undefined;
-    requestCount: number;
-}
-
 interface ReactionChange {
     key: ReactionKey;
     /** Undefined removes the reaction. */
     reaction: Reaction | undefined;
-    target: TargetState;
+    series: WriteSeries<Reaction | undefined>;
 }
+
+const beginWrite = createWriteTracker<Reaction | undefined>();
 
 /** Another emoji replaces the user's reaction, and the same one removes it. */
 export function useToggleReaction(
@@ -36,34 +31,29 @@ export function useToggleReaction(
 ): (toggle: ReactionToggle) => void {
     const { api, queryClient } = useServices();
     const userId = useUserStore((state) => state.user?.id);
-    const targetsRef = useRef(new Map<string, TargetState>());
 
     const { mutate } = useMutation({
         // Requests run in order, so a removal knows the id of the reaction.
         scope: { id: `reactions:${boardId}` },
-        async mutationFn({ reaction, target }: ReactionChange) {
+        async mutationFn({ reaction, series }: ReactionChange) {
             if (reaction) {
                 const { targetType, targetId, emoji } = reaction;
                 const input = { boardId, targetType, targetId, emoji };
-                target.savedReaction = (
-                    await api.setReaction(null, input)
-                ).data;
-            } else if (target.savedReaction) {
+                series.savedValue = (await api.setReaction(null, input)).data;
+            } else if (series.savedValue) {
                 await api
-                    .deleteReaction({ id: target.savedReaction.id })
+                    .deleteReaction({ id: series.savedValue.id })
                     .catch(ignoreMissingReaction);
-                target.savedReaction = undefined;
+                series.savedValue = undefined;
             }
         },
         onError: (error) =>
             showErrorToast('Couldn’t save your reaction.', {
                 description: getErrorMessage(error),
             }),
-        onSettled(_result, _error, { key, target }) {
-            target.requestCount -= 1;
-            if (target.requestCount === 0) {
-                targetsRef.current.delete(key.targetId);
-                setCachedReaction(queryClient, key, target.savedReaction);
+        onSettled(_result, _error, { key, series }) {
+            if (series.endWrite()) {
+                setCachedReaction(queryClient, key, series.savedValue);
             }
         },
     });
@@ -84,16 +74,15 @@ export function useToggleReaction(
                       ...key,
                       emoji,
                   };
-        const target = targetsRef.current.get(targetId) ?? {
-            savedReaction: shownReaction,
-            requestCount: 0,
-        };
-        target.requestCount += 1;
-        targetsRef.current.set(targetId, target);
+        const series = beginWrite(
+            queryClient,
+            `${boardId}:${targetId}`,
+            shownReaction
+        );
 
         playHaptic('impact');
         setCachedReaction(queryClient, key, reaction);
-        mutate({ key, reaction, target });
+        mutate({ key, reaction, series });
     };
 }
 

@@ -19,7 +19,7 @@ export function useBlockedUsersQuery(): UseQueryResult<Member[]> {
     return useQuery({
         queryKey: queryKeys.blockedUsers(),
         queryFn: async () => (await api.listBlockedUsers()).data.users,
-        // No socket event invalidates this list.
+        // No socket event reports the unblocking of a former co-member.
         staleTime: 0,
     });
 }

@@ -40,9 +40,9 @@ export function MemberRow({
             {onRemove && (
                 <View style={styles.action}>
                     {isBeingRemoved ? (
-                        <ActivityIndicator
-                            aria-label={`Removing ${member.name}`}
-                        />
+                        <View accessible aria-label={`Removing ${member.name}`}>
+                            <ActivityIndicator />
+                        </View>
                     ) : (
                         <IconButton
                             icon="minus-circle-outline"

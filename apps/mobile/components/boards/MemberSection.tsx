@@ -11,8 +11,8 @@ import { useSheet } from '@/hooks/useSheet';
 interface MemberSectionProps {
     board: Pick<Leaderboard, 'members' | 'creatorId'>;
     viewerId: string;
-    /** The member whose removal is in flight. */
-    removingUserId: string | undefined;
+    /** The members whose removal is in flight. */
+    removingUserIds: string[];
     onSelect: (userId: string) => void;
     onRemove: (member: Member) => void;
 }
@@ -20,7 +20,7 @@ interface MemberSectionProps {
 export function MemberSection({
     board: { members, creatorId },
     viewerId,
-    removingUserId,
+    removingUserIds,
     onSelect,
     onRemove,
 }: MemberSectionProps): ReactNode {
@@ -39,7 +39,7 @@ export function MemberSection({
                         member={member}
                         isViewer={member.userId === viewerId}
                         isCreator={member.userId === creatorId}
-                        isBeingRemoved={member.userId === removingUserId}
+                        isBeingRemoved={removingUserIds.includes(member.userId)}
                         onPress={() => onSelect(member.userId)}
                         onRemove={
                             viewerId === creatorId && member.userId !== viewerId

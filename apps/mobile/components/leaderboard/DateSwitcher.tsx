@@ -1,6 +1,6 @@
 import type { GameId } from '@daymedal/domain';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -24,18 +24,26 @@ export function DateSwitcher({
     onSelect,
 }: DateSwitcherProps): ReactNode {
     const puzzleNumber = formatPuzzleNumber(gameId, puzzleDay);
+
+    /** The screen reader's focus stays on the arrow, so the new day is spoken. */
+    function selectDay(selectedDay: number): void {
+        AccessibilityInfo.announceForAccessibility(
+            formatPuzzleDay(gameId, selectedDay, currentPuzzleDay)
+        );
+        onSelect(selectedDay);
+    }
+
     return (
         <View style={styles.switcher}>
             <IconButton
                 icon="chevron-left"
                 label="Previous day"
                 isDisabled={puzzleDay <= firstPuzzleDay}
-                onPress={() => onSelect(puzzleDay - 1)}
+                onPress={() => selectDay(puzzleDay - 1)}
             />
             <Text
                 variant="bodyStrong"
                 role="heading"
-                aria-live="polite"
                 aria-busy={isLoading}
                 color={isLoading ? 'secondaryText' : 'text'}
                 isCentered
@@ -52,7 +60,7 @@ export function DateSwitcher({
                 icon="chevron-right"
                 label="Next day"
                 isDisabled={puzzleDay >= lastPuzzleDay}
-                onPress={() => onSelect(puzzleDay + 1)}
+                onPress={() => selectDay(puzzleDay + 1)}
             />
         </View>
     );

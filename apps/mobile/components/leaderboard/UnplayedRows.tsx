@@ -1,5 +1,5 @@
 import { Fragment, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AvatarStack } from '@/components/leaderboard/AvatarStack';
 import type { MemberList } from '@/components/leaderboard/MemberListSheet';
@@ -12,7 +12,7 @@ import {
     formatStreak,
     type MemberStreak,
 } from '@/lib/standings';
-import { sizes, spacing } from '@/theme';
+import { createStyles, sizes, spacing } from '@/theme';
 
 const MAX_STREAK_ROW_COUNT = 3;
 
@@ -40,6 +40,7 @@ function UnplayedRow({
     isPastDay,
     onSelectMembers,
 }: UnplayedRowsProps): ReactNode {
+    const styles = useStyles();
     const members = entries.map(({ member }) => member);
     const soleEntry = entries.length === 1 ? entries[0] : undefined;
     const isSingular = soleEntry && soleEntry.member.userId !== viewerId;
@@ -85,7 +86,7 @@ export function UnplayedRows({
     ));
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
     row: {
         minHeight: sizes.control,
         flexDirection: 'row',
@@ -93,7 +94,9 @@ const styles = StyleSheet.create({
         gap: spacing.md,
         paddingVertical: spacing.sm,
         paddingHorizontal: spacing.md,
+        // Opaque, because it slides across the row of a new score.
+        backgroundColor: colors.card,
     },
     avatars: { opacity: 0.6 },
     names: { flex: 1 },
-});
+}));

@@ -31,9 +31,7 @@ export function SafetyRows({
                     title={`${isBlocked ? 'Unblock' : 'Block'} ${member.name}`}
                     icon={isBlocked ? 'account-check-outline' : 'cancel'}
                     isDestructive={!isBlocked}
-                    trailing={
-                        isSaving && <ActivityIndicator aria-label="Saving" />
-                    }
+                    trailing={isSaving && <ActivityIndicator />}
                     onPress={isSaving ? undefined : toggleBlock}
                 />
                 <Row

@@ -1,6 +1,7 @@
 import { formatNumber, type GameId, getGame } from '@daymedal/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { interpolateColor } from 'react-native-reanimated';
 
 import type { MemberStats } from '@/api/types';
 import { ProportionBar } from '@/components/stats/ProportionBar';
@@ -8,9 +9,11 @@ import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { describeDistribution, labelDistribution } from '@/lib/memberStats';
-import { spacing, typography } from '@/theme';
+import { palette, spacing, typography, useTheme } from '@/theme';
 
 const BAR_HEIGHT = 14;
+/** The games' colors are too dark to stand out from a dark track. */
+const DARK_THEME_WHITE_RATIO = 0.15;
 /** Any larger, and the labels leave no width for the bars. */
 const MAX_FONT_SCALE = 1.5;
 
@@ -25,6 +28,12 @@ export function DistributionChart({
     distribution,
 }: DistributionChartProps): ReactNode {
     const { fontScale } = useWindowDimensions();
+    const { isDark } = useTheme();
+    const barColor = interpolateColor(
+        isDark ? DARK_THEME_WHITE_RATIO : 0,
+        [0, 1],
+        [getGame(gameId).color, palette.white]
+    );
     const lineHeight =
         typography.callout.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
     const buckets = labelDistribution(gameId, distribution);
@@ -58,7 +67,7 @@ export function DistributionChart({
                         >
                             <ProportionBar
                                 fraction={count / maxCount}
-                                color={getGame(gameId).color}
+                                color={barColor}
                                 height={BAR_HEIGHT}
                             />
                         </View>

@@ -114,7 +114,7 @@ const useStyles = createStyles(({ colors }) => ({
         borderRadius: radius.full,
         overflow: 'hidden',
     },
-    memberSegment: { backgroundColor: colors.text },
+    memberSegment: { backgroundColor: colors.secondaryText },
     tieSegment: { backgroundColor: colors.outline },
     viewerSegment: { backgroundColor: colors.link },
 }));

@@ -21,11 +21,13 @@ import {
     queryButton,
 } from '@/tests/support/leaderboard';
 import { createMessage } from '@/tests/support/messages';
-import { advanceTime, pressButton, renderApp } from '@/tests/support/renderApp';
+import {
+    advanceTime,
+    pressButton,
+    pressSheetButton,
+    renderApp,
+} from '@/tests/support/renderApp';
 import { createMemberStats } from '@/tests/support/stats';
-
-/** Longer than a sheet's animation. */
-const SHEET_DELAY_MS = 600;
 
 function createBlockAnswers(...blockedNames: string[]): Answers {
     const members = ['Maya', 'Sam'].map((name) => createMember(name));
@@ -59,15 +61,13 @@ async function renderCard(answers: Answers) {
 
 async function blockMember(name: string) {
     await pressButton(`Block ${name}`);
-    await advanceTime(SHEET_DELAY_MS);
-    await pressButton('Block');
-    await advanceTime(SHEET_DELAY_MS);
+    await pressSheetButton('Block');
     await advanceTime(100);
 }
 
 async function goBack() {
     await act(async () => navigationRef.goBack());
-    await advanceTime(SHEET_DELAY_MS);
+    await advanceTime(100);
 }
 
 describe('blocking from a member’s card', () => {
@@ -75,7 +75,6 @@ describe('blocking from a member’s card', () => {
         const { server } = await renderCard(createBlockAnswers());
 
         await pressButton('Block Maya');
-        await advanceTime(SHEET_DELAY_MS);
 
         expect(
             screen.getByText(/messages, reactions or notifications/)
@@ -185,6 +184,19 @@ describe('Blocked members', () => {
         await advanceTime(100);
 
         expect(queryButton('Unblock Maya')).toBeNull();
+        expect(queryButton('Unblock Sam')).toBeVisible();
+    });
+
+    it('follows a block made on the user’s other phone', async () => {
+        const { server } = await renderList(createBlockAnswers());
+        Object.assign(server.answers, createBlockAnswers('Sam'));
+
+        await server.emit('board:changed', {
+            boardId: BOARD_ID,
+            change: 'visibility',
+        });
+        await advanceTime(100);
+
         expect(queryButton('Unblock Sam')).toBeVisible();
     });
 

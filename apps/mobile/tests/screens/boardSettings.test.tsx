@@ -4,6 +4,7 @@ import type { Leaderboard } from '@/api/types';
 import { navigationRef } from '@/navigation/routes';
 import {
     type Answers,
+    createRefusal,
     type FakeRequest,
     NETWORK_ERROR,
     NO_ANSWER,
@@ -87,15 +88,26 @@ describe('members', () => {
         expect(await screen.findByText('2 of 50')).toBeOnTheScreen();
     });
 
+    it('shows the progress of two removals at once', async () => {
+        await openSettings({ removeMember: NO_ANSWER });
+
+        for (const name of ['Maya', 'Sam']) {
+            await pressButton(`Remove ${name}`);
+            await pressSheetButton('Remove');
+            await advanceTime(100);
+        }
+
+        expect(screen.getByLabelText('Removing Maya')).toBeOnTheScreen();
+        expect(screen.getByLabelText('Removing Sam')).toBeOnTheScreen();
+    });
+
     it('reports a failed removal', async () => {
         await openSettings({ removeMember: NETWORK_ERROR });
         await pressButton('Remove Sam');
 
         await pressSheetButton('Remove');
 
-        expect(
-            screen.getByText('Couldn’t remove the member.')
-        ).toBeOnTheScreen();
+        expect(screen.getByText('Couldn’t remove Sam.')).toBeOnTheScreen();
     });
 });
 
@@ -126,6 +138,26 @@ describe('rename', () => {
 
         expect(screen.getByText(message)).toBeOnTheScreen();
         expect(server.getRequests('renameBoard')).toEqual([]);
+    });
+
+    it('counts the characters of the normalized name', async () => {
+        await openSettings();
+
+        fireEvent.changeText(getNameField(), '  The   cousins ');
+
+        expect(screen.getByText('11/40')).toBeOnTheScreen();
+    });
+
+    it('keeps text that is typed while the name is being saved', async () => {
+        const answer = createDeferredAnswer();
+        await openSettings({ renameBoard: answer.promise });
+        fireEvent.changeText(getNameField(), 'Cousins');
+        await pressButton('Save name');
+        fireEvent.changeText(getNameField(), 'Cousins and aunts');
+
+        await answer.resolve(createLeaderboard({ name: 'Cousins' }));
+
+        expect(getNameField()).toHaveDisplayValue('Cousins and aunts');
     });
 
     it('keeps the typed name when saving fails', async () => {
@@ -173,6 +205,22 @@ describe('mute', () => {
             screen.getByText('Couldn’t mute the leaderboard.')
         ).toBeOnTheScreen();
     });
+
+    it('restores the saved value when two changes in a row fail', async () => {
+        const answer = createDeferredAnswer();
+        const { server } = await openSettings({
+            updateMembership: answer.promise,
+        });
+        server.answers.getLeaderboard = NO_ANSWER;
+        for (const isOn of [true, false]) {
+            fireEvent(screen.getByLabelText('Mute'), 'valueChange', isOn);
+            await advanceTime(100);
+        }
+
+        await answer.resolve(NETWORK_ERROR);
+
+        expect(isMuteOn()).toBe(false);
+    });
 });
 
 describe('leave', () => {
@@ -209,6 +257,27 @@ describe('leave', () => {
         expect(screen.queryByText('Family')).toBeNull();
     });
 
+    it('cannot be repeated while the request is in flight', async () => {
+        await openSettings({ removeMember: NO_ANSWER });
+        await pressButton(/Leave leaderboard/);
+
+        await pressSheetButton('Leave');
+        await advanceTime(100);
+
+        expect(queryButton(/Leave leaderboard/)).toBeNull();
+    });
+
+    it('closes a board whose membership had already ended', async () => {
+        await openSettings({
+            removeMember: createRefusal(404, 'boardNotFound', 'Not found.'),
+        });
+        await pressButton(/Leave leaderboard/);
+
+        await pressSheetButton('Leave');
+
+        expect(getCurrentRoute().name).toBe('Home');
+    });
+
     it('stays on the board when leaving fails', async () => {
         await openSettings({ removeMember: NETWORK_ERROR });
         await pressButton(/Leave leaderboard/);
@@ -229,4 +298,13 @@ it.each([
     await openSettings({ getLeaderboard });
 
     expect(await screen.findByLabelText(label)).toBeOnTheScreen();
+});
+
+it('claims no saved data offline when there is none', async () => {
+    const { phone } = await openSettings({ getLeaderboard: NETWORK_ERROR });
+
+    await phone.setOnline(false);
+
+    expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
+    expect(screen.queryByText('Offline – showing saved data.')).toBeNull();
 });

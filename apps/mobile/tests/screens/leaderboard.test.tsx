@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import * as scoreDrawingModule from '@/components/scores/ScoreDrawing';
 import { addPendingPosts } from '@/stores/pendingPostsStore';
@@ -297,6 +298,17 @@ describe('date switcher', () => {
 
         expect(getButton(/^Gold: Sam/)).toBeOnTheScreen();
         expect(screen.getByText('You and Maya didn’t play')).toBeOnTheScreen();
+    });
+
+    it('announces the selected day to a screen reader', async () => {
+        await openLeaderboard(answerByDay);
+
+        await pressButton('Previous day');
+        await advanceTime(100);
+
+        expect(
+            AccessibilityInfo.announceForAccessibility
+        ).toHaveBeenLastCalledWith('Yesterday');
     });
 
     it('stops at the first and the last day', async () => {

@@ -148,6 +148,25 @@ describe('reactions', () => {
         expect(screen.getByText('No reactions yet')).toBeOnTheScreen();
     });
 
+    it('removes an unsaved reaction after the leaderboard is reopened', async () => {
+        const answer = createDeferredAnswer();
+        const { server } = await openLeaderboard(undefined, {
+            setReaction: answer.promise,
+        });
+        await userEvent.longPress(getButton(MAYA_ROW));
+        await pressSheetButton('React with 🔥');
+        await act(async () => navigationRef.goBack());
+        await pressButton(/^Family/);
+        await pressButton(MAYA_ROW);
+        await pressButton('Remove 🔥');
+
+        await answer.resolve(createScoreReaction('alex', '🔥'));
+
+        expect(server.getRequests('deleteReaction')).toMatchObject([
+            { params: { id: 'reaction-alex' } },
+        ]);
+    });
+
     it('adds and removes another member’s reaction from socket events', async () => {
         const { server } = await openLeaderboard();
         const reaction = createScoreReaction('sam', '😮');
@@ -177,6 +196,19 @@ describe('read state', () => {
         expect(getBodies(server.getRequests('createReadMarks'))).toEqual([
             { scoreIds: ['score-maya'] },
         ]);
+    });
+
+    it('causes one refetch, however many boards it changes', async () => {
+        const { server } = await openLeaderboard();
+        const homeRequestCount = server.getRequests('getHome').length;
+
+        for (const boardId of [BOARD_ID, BOARD_ID, 'board-2', 'board-3']) {
+            await server.emit('board:changed', { boardId, change: 'activity' });
+        }
+        await advanceTime(100);
+
+        expect(server.getRequests('getHome').length - homeRequestCount).toBe(1);
+        expect(server.getRequests('getLeaderboard')).toHaveLength(2);
     });
 
     it('covers a score that arrives on screen', async () => {

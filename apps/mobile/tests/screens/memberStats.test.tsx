@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { navigationRef } from '@/navigation/routes';
 import {
     type Answers,
     createRefusal,
@@ -42,7 +43,7 @@ describe('another member’s card', () => {
         expect(screen.getByLabelText('Days played: 12')).toBeVisible();
         expect(screen.getByLabelText('Wins: 5')).toBeVisible();
         expect(screen.getByLabelText('Best streak: 3')).toBeVisible();
-        expect(screen.getByLabelText('Average: 3.5')).toBeVisible();
+        expect(screen.getByLabelText('Avg guesses: 3.5')).toBeVisible();
         expect(getChart('Medals: 5 gold, 4 silver, 1 bronze')).toBeVisible();
     });
 
@@ -115,7 +116,7 @@ describe('another member’s card', () => {
             getMemberStats: createMemberStats({ average: null }),
         });
 
-        expect(screen.getByLabelText('Average: none yet')).toBeVisible();
+        expect(screen.getByLabelText('Avg guesses: none yet')).toBeVisible();
     });
 
     it('keeps Block and Report for a member with no scores', async () => {
@@ -211,6 +212,22 @@ describe('a card without data', () => {
         await pressButton('Retry');
 
         expect(await screen.findByLabelText('Days played: 12')).toBeVisible();
+    });
+
+    it('does not infer a departure from an outdated list of members', async () => {
+        const { phone } = await renderCard('maya');
+        await act(async () => navigationRef.goBack());
+        await phone.setOnline(false);
+        await advanceTime(61_000);
+
+        await act(async () =>
+            navigationRef.navigate('MemberStats', {
+                boardId: BOARD_ID,
+                userId: 'theo',
+            })
+        );
+
+        expect(await screen.findByText('You’re offline')).toBeVisible();
     });
 
     it('says that the phone is offline', async () => {

@@ -1,0 +1,69 @@
+import type { UserEvents } from '@daymedal/domain';
+import type { QueryClient } from '@tanstack/react-query';
+
+import { queryKeys } from '@/api/queryKeys';
+import type { RealtimeClient } from '@/api/realtime/realtimeClient';
+
+type BoardChange = UserEvents['board:changed'];
+
+/**
+ * One score, read mark or block announces a change of every board that it
+ * affects. Without a batch, each of those events would refetch Home.
+ */
+const BATCH_DURATION_MS = 50;
+
+function invalidateBoard(
+    queryClient: QueryClient,
+    boardId: string,
+    changes: BoardChange[]
+): void {
+    const affectsHistory = changes.some(
+        (event) =>
+            event.boardId === boardId &&
+            (event.change === 'members' || event.change === 'visibility')
+    );
+    void queryClient.invalidateQueries({
+        queryKey: queryKeys.standings(boardId),
+    });
+    // An open chat merges ordinary activity from its own events.
+    void queryClient.invalidateQueries({
+        queryKey: queryKeys.messages(boardId),
+        refetchType: affectsHistory ? 'active' : 'none',
+    });
+}
+
+function applyChanges(queryClient: QueryClient, changes: BoardChange[]): void {
+    void queryClient.invalidateQueries({ queryKey: queryKeys.home() });
+    for (const boardId of new Set(changes.map((event) => event.boardId))) {
+        invalidateBoard(queryClient, boardId, changes);
+    }
+    // A block made on the user's other phone arrives as a visibility change.
+    if (changes.some((event) => event.change === 'visibility')) {
+        void queryClient.invalidateQueries({
+            queryKey: queryKeys.blockedUsers(),
+        });
+    }
+}
+
+/** Invalidates what `board:changed` events affect; returns the unsubscriber. */
+export function subscribeToBoardChanges(
+    realtime: RealtimeClient,
+    queryClient: QueryClient
+): () => void {
+    const batch: BoardChange[] = [];
+    let timer: ReturnType<typeof setTimeout> | undefined;
+
+    const unsubscribe = realtime.subscribe('board:changed', (event) => {
+        batch.push(event);
+        if (batch.length === 1) {
+            timer = setTimeout(
+                () => applyChanges(queryClient, batch.splice(0)),
+                BATCH_DURATION_MS
+            );
+        }
+    });
+    return () => {
+        clearTimeout(timer);
+        unsubscribe();
+    };
+}
