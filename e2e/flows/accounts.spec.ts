@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-import { createEmail } from '../support/account';
+import { createEmail, createWordleText } from '../support/account';
 import { createPhotoFile, pickPhotoThroughUi } from '../support/photo';
 import { openSettings, signOutThroughUi } from '../support/settings';
 import {
@@ -58,6 +58,25 @@ test('acceptance check 12: a deleted account’s scores disappear from all board
     ).not.toMatch(/alex|maya|family/i);
     await signUpThroughUi(alexPhone, 'Lex', alex.email);
     await alexPhone.expectText(EMPTY_HOME_PROMPT);
+});
+
+test('an invite and a shared score leave the Sign-in form in view on a small phone', async ({
+    createAccount,
+    openPhone,
+}) => {
+    const maya = await createAccount('Maya');
+    const board = await maya.createBoard();
+    const phone = await openPhone({ link: board.inviteUrl });
+    await phone.page.setViewportSize({ width: 320, height: 640 });
+
+    await phone.dispatchDevEvent(
+        'dev:share',
+        createWordleText(await maya.getToday(), 3)
+    );
+    await phone.expectText('You’re invited to Family');
+    await phone.expectText('Posts once you’re signed in');
+
+    await expect(phone.getButton('Use a passkey')).toBeInViewport({ ratio: 1 });
 });
 
 test('an interrupted Setup resumes at the icon picker', async ({

@@ -149,8 +149,11 @@ test('Settings', async ({ createAccount, openPhone }) => {
     await phone.expectText('Discard your new icon?');
     await phone.capture('settings-icon-discard');
     await phone.pressButton('Discard');
+});
 
-    await phone.pressButton('Privacy');
+test('Privacy and Delete account', async ({ createAccount, openPhone }) => {
+    const phone = await openPhone({ account: await createAccount('Alex') });
+    await phone.navigate('Privacy');
     await phone.capture('settings-privacy');
 
     await phone.pressButton(/Licenses/);

@@ -81,7 +81,7 @@ export function VerifyCodeScreen({
         >
             <Heading
                 title="Check your email"
-                description={`We sent a code to ${email}. It works for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes.`}
+                description={`We sent a code to ${email}.\nIt works for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes.`}
             />
             <SignInCodeField
                 code={code}

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { GameTile } from '@/components/games/GameTile';
-import { RowGroup } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Row';
+import { NOTICE_TILE_SIZE, NoticeCard } from '@/components/ui/NoticeCard';
 import { formatPendingScoreTitle } from '@/lib/scores';
 import { formatNames } from '@/lib/text';
 import { useSharedScoresStore } from '@/stores/sharedScoresStore';
@@ -15,13 +14,12 @@ export function SharedScoresNotice(): ReactNode {
         return null;
     }
     return (
-        <RowGroup>
-            <Row
-                title={formatNames(scores.map(formatPendingScoreTitle), 2)}
-                subtitle="Posts once you’re signed in"
-                leading={<GameTile gameId={firstScore.gameId} size={40} />}
-                isEmphasized
-            />
-        </RowGroup>
+        <NoticeCard
+            title={formatNames(scores.map(formatPendingScoreTitle), 2)}
+            description="Posts once you’re signed in"
+            tile={
+                <GameTile gameId={firstScore.gameId} size={NOTICE_TILE_SIZE} />
+            }
+        />
     );
 }
