@@ -1,8 +1,9 @@
 import { icons } from '@iconify-json/fluent-emoji-flat';
 import { readFileSync } from 'node:fs';
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type OverlayOptions, type Sharp } from 'sharp';
 
 const ASSETS_DIRECTORY = 'apps/mobile/assets';
+const INVITE_PAGE_DIRECTORY = 'apps/api/public';
 const PROFILE_ICON_SIZE = 256;
 const BLUE = '#2C5FE0';
 
@@ -25,6 +26,8 @@ const SILHOUETTE = `<mask id="cells"><rect x="-50" y="-50" width="200" height="2
 
 const BACKGROUND = `<rect width="100" height="100" fill="${BLUE}"/>`;
 
+const MARK = `<clipPath id="tile"><rect width="100" height="100" rx="24"/></clipPath><g clip-path="url(#tile)">${BACKGROUND}${MEDAL}</g>`;
+
 function renderSvg(body: string, viewBox: string, size: number): Sharp {
     const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}" width="${size}" height="${size}">${body}</svg>`;
     return sharp(Buffer.from(svg)).png({ palette: true });
@@ -32,11 +35,7 @@ function renderSvg(body: string, viewBox: string, size: number): Sharp {
 
 const BRAND_IMAGES = {
     icon: renderSvg(BACKGROUND + MEDAL, '0 0 100 100', 1024),
-    mark: renderSvg(
-        `<clipPath id="tile"><rect width="100" height="100" rx="24"/></clipPath><g clip-path="url(#tile)">${BACKGROUND}${MEDAL}</g>`,
-        '0 0 100 100',
-        512
-    ),
+    mark: renderSvg(MARK, '0 0 100 100', 512),
     // Android shows only the middle two thirds of an adaptive icon.
     'adaptive-icon': renderSvg(MEDAL, '-25 -22 150 150', 1024),
     'monochrome-icon': renderSvg(SILHOUETTE, '-30 -32 160 160', 1024),
@@ -60,3 +59,65 @@ for (const [name] of profileIconImports.matchAll(/[\w-]+(?=\.png)/g)) {
         `${ASSETS_DIRECTORY}/profile-icons/${name}.png`
     );
 }
+
+await renderSvg(MARK, '0 0 100 100', 180).toFile(
+    `${INVITE_PAGE_DIRECTORY}/icon.png`
+);
+
+const PODIUM_STEPS = [
+    {
+        x: 680,
+        y: 390,
+        color: '#C3CAD5',
+        iconName: 'frog',
+        iconColor: '#FFEFA8',
+    },
+    { x: 830, y: 290, color: '#F2C14E', iconName: 'fox', iconColor: '#BFE5FA' },
+    { x: 980, y: 470, color: '#D08B5B', iconName: 'owl', iconColor: '#DCCFFF' },
+].map(
+    ({ x, y, color, iconName, iconColor }) =>
+        `<rect x="${x}" y="${y}" width="140" height="400" rx="28" fill="${color}"/>
+        <circle cx="${x + 70}" cy="${y - 80}" r="66" fill="${iconColor}"/>
+        <g transform="translate(${x + 26} ${y - 124}) scale(2.75)">${icons.icons[iconName]?.body}</g>`
+);
+
+const HEADING_FONT = {
+    font: 'Bricolage Grotesque Bold',
+    fontfile:
+        'node_modules/@expo-google-fonts/bricolage-grotesque/700Bold/BricolageGrotesque_700Bold.ttf',
+};
+
+function createTextLayer(
+    text: string,
+    size: number,
+    color: string,
+    left: number,
+    top: number
+): OverlayOptions {
+    const markup = `<span size="${size}pt" foreground="${color}">${text}</span>`;
+    return {
+        input: { text: { ...HEADING_FONT, text: markup, rgba: true } },
+        left,
+        top,
+    };
+}
+
+const LINK_PREVIEW = `<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="630">
+    <rect width="1200" height="630" fill="#F3F3F5"/>
+    <g transform="translate(80 107) scale(0.88)">${MARK}</g>${PODIUM_STEPS.join('')}</svg>`;
+
+await sharp(Buffer.from(LINK_PREVIEW))
+    .composite([
+        createTextLayer('Daymedal', 46, '#17171A', 190, 133),
+        createTextLayer('Who won', 112, '#17171A', 80, 247),
+        createTextLayer('today?', 112, '#17171A', 80, 359),
+        createTextLayer(
+            'You’re invited to a leaderboard.',
+            32,
+            '#62636B',
+            80,
+            492
+        ),
+    ])
+    .png({ palette: true })
+    .toFile(`${INVITE_PAGE_DIRECTORY}/link-preview.png`);

@@ -14,10 +14,13 @@ export default defineConfig({
         },
     },
     test: {
-        testTimeout: 30_000,
-        hookTimeout: 60_000,
+        testTimeout: 90_000,
+        hookTimeout: 90_000,
         // Each file holds a pool; PostgreSQL allows 100 connections by default.
         maxWorkers: 3,
-        expect: { poll: { timeout: 10_000 } },
+        // Every file has its own server and database, and importing the
+        // server's packages once per file takes as long as the tests.
+        isolate: false,
+        expect: { poll: { timeout: 30_000 } },
     },
 });

@@ -6,7 +6,7 @@ const SERVER_URL =
     process.env.DATABASE_URL ??
     `postgres://${userInfo().username}@localhost:5432/postgres`;
 
-async function runOnServer(
+export async function runOnServer(
     sql: string,
     values?: unknown[]
 ): Promise<pg.QueryResult> {

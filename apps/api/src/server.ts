@@ -42,7 +42,7 @@ export interface Server {
     context: ServiceContext;
     /** Resolves to the bound port, which the system picks for `port` 0. */
     listen(port: number, host?: string): Promise<number>;
-    /** Resolves when the requests and jobs in progress have finished. */
+    /** Resolves when the requests, events and jobs in progress have finished. */
     close(): Promise<void>;
 }
 
@@ -73,7 +73,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
     const httpServer = createHttpServer(
         createApp(context, options.middleware ?? [])
     );
-    acceptConnections(io, context);
+    const connections = acceptConnections(io, context);
     io.attach(httpServer);
     const worker = await startWorker(context);
 
@@ -89,6 +89,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
                 response.setHeader('Connection', 'close')
             );
             await io.close();
+            await connections.drain();
             await worker.stop();
             await database.pool.end();
         },

@@ -1,3 +1,4 @@
+import { PROFILE_COLORS } from '@daymedal/domain';
 import { expect, it } from 'vitest';
 
 import { postWordle } from '@/tests/support/boards';
@@ -98,16 +99,38 @@ it('restores the messages on unblocking and tells only the blocker', async () =>
     expect(await listMessageTexts(viewer, boardId)).toEqual(['Sorry']);
 });
 
-it('keeps the block but not the profile of a user who shares no board', async () => {
-    const { author, viewer, boardId, code } = await createBlockedChat();
+it('lists a user who shares no board by the name at blocking, without the profile', async () => {
+    const { author, viewer, boardId } = await createBlockedChat();
     await author.api
         .delete(`/boards/${boardId}/members/${author.id}`)
         .expect(204);
+    await author.api
+        .patch('/me')
+        .send({ name: 'Private', iconId: 5, iconColor: PROFILE_COLORS[3] })
+        .expect(200);
+
+    const { body } = await viewer.api.get('/me/blocks').expect(200);
+
+    expect(body.users).toEqual([
+        {
+            userId: author.id,
+            name: 'Ana',
+            iconId: null,
+            iconColor: PROFILE_COLORS[0],
+            photoUrl: null,
+        },
+    ]);
+});
+
+it('unblocks a user who shares no board', async () => {
+    const { author, viewer, boardId } = await createBlockedChat();
+    await author.api
+        .delete(`/boards/${boardId}/members/${author.id}`)
+        .expect(204);
+
+    await viewer.api.delete(`/me/blocks/${author.id}`).expect(204);
+
     expect((await viewer.api.get('/me/blocks')).body).toEqual({ users: [] });
-
-    await author.api.post('/boards/join').send({ code }).expect(200);
-
-    expect((await viewer.api.get('/me/blocks')).body.users).toHaveLength(1);
 });
 
 it('refuses to block a stranger or oneself', async () => {

@@ -4,7 +4,7 @@ import { connectClient } from '@/database/connect';
 import { insertJob } from '@/jobs/queries';
 import { createBoard, postWordle } from '@/tests/support/boards';
 import { setUpTestServer } from '@/tests/support/testServer';
-import { createEmail } from '@/tests/support/testUser';
+import { createEmail, type TestUser } from '@/tests/support/testUser';
 
 describe('the hourly clean-up', () => {
     const server = setUpTestServer();
@@ -48,35 +48,94 @@ describe('the hourly clean-up', () => {
 describe('the worker', () => {
     const server = setUpTestServer();
 
-    it('runs jobs again after losing its connection while saving an outcome', async () => {
+    /** Starts a job whose send lasts until it is resolved or rejected. */
+    async function startPendingJob(user: TestUser, puzzleDay: number) {
+        const send = new Promise<{
+            resolve(): void;
+            reject(error: Error): void;
+        }>((onSend) => {
+            vi.spyOn(server.pushGateway, 'send').mockImplementationOnce(
+                () =>
+                    new Promise((resolve, reject) =>
+                        onSend({ resolve, reject })
+                    )
+            );
+        });
+        const score = await postWordle(user, 3, puzzleDay);
+        return { ...(await send), key: score.id };
+    }
+
+    /** Resolves to a function that ends the connection waiting for the lock. */
+    async function lockTable(tableName: string) {
+        const client = await connectClient(server.databaseUrl);
+        onTestFinished(() => client.end());
+        await client.query(
+            `BEGIN; LOCK graphile_worker.${tableName} IN SHARE MODE`
+        );
+        return async function dropWaitingConnection(queryPattern: string) {
+            await expect
+                .poll(() =>
+                    server.context.database.query(
+                        `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+                        WHERE datname = current_database()
+                            AND wait_event_type = 'Lock' AND query ILIKE $1`,
+                        [queryPattern]
+                    )
+                )
+                .toHaveLength(1);
+            await client.query('ROLLBACK');
+        };
+    }
+
+    async function dropConnectionOnCompletion(job: { resolve(): void }) {
+        const dropWaitingConnection = await lockTable('_private_jobs');
+        job.resolve();
+        await dropWaitingConnection('delete from%');
+    }
+
+    it('runs jobs again after losing its connection during a restart', async () => {
         const [maya, sam] = await Promise.all([
             server.createUser(),
             server.createUser(),
         ]);
         await createBoard(maya, { members: [sam] });
-        const client = await connectClient(server.databaseUrl);
-        onTestFinished(() => client.end());
-        // The lock holds the worker inside the statement that completes the job.
-        vi.spyOn(server.pushGateway, 'send').mockImplementationOnce(
-            async () => {
-                await client.query('BEGIN; LOCK graphile_worker._private_jobs');
-            }
-        );
-        await postWordle(maya, 3, 2030);
+        const job = await startPendingJob(maya, 2030);
+        const dropWaitingConnection = await lockTable('_private_tasks');
+        await dropConnectionOnCompletion(job);
+        await dropWaitingConnection('insert into%_private_tasks%');
+
+        await postWordle(maya, 5);
+
+        await expect
+            .poll(() => server.pushGateway.sentPushes.map(({ body }) => body))
+            .toContain('Tester played Wordle: 5/6');
+    });
+
+    it('runs jobs again after losing its connection while other jobs are in progress', async () => {
+        const [maya, sam] = await Promise.all([
+            server.createUser(),
+            server.createUser(),
+        ]);
+        await createBoard(maya, { members: [sam] });
+        const interrupted = await startPendingJob(maya, 2028);
+        const succeeding = await startPendingJob(maya, 2029);
+        const failing = await startPendingJob(maya, 2030);
+        await dropConnectionOnCompletion(interrupted);
+        succeeding.resolve();
         await expect
             .poll(() =>
                 server.context.database.query(
-                    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
-                    WHERE datname = current_database() AND wait_event_type = 'Lock' AND query ILIKE '%delete from%'`
+                    'SELECT FROM graphile_worker.jobs WHERE key = $1',
+                    [succeeding.key]
                 )
             )
-            .toHaveLength(1);
-        await client.query('ROLLBACK');
+            .toEqual([]);
+        failing.reject(new Error('Relay unavailable'));
 
         await postWordle(maya, 4);
 
         await expect
-            .poll(() => server.pushGateway.sentPushes)
-            .toMatchObject([{ body: 'Tester played Wordle: 4/6' }]);
+            .poll(() => server.pushGateway.sentPushes.map(({ body }) => body))
+            .toContain('Tester played Wordle: 4/6');
     });
 });

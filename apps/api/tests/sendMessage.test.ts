@@ -156,6 +156,38 @@ describe('sending', () => {
         });
     });
 
+    it('does not recreate a deleted message on a retry of its id', async () => {
+        const { author, viewer, boardId } = await createChat(server);
+        const sender = await connectSocket(author);
+        const { id } = await sender.sendMessage(boardId, 'Oops');
+        await author.api.delete(`/messages/${id}`).expect(204);
+
+        const result = await sender.request('message:send', {
+            id,
+            boardId,
+            text: 'Oops',
+        });
+
+        expect(result.error).toMatchObject({ code: 'messageNotFound' });
+        expect(await listMessages(viewer, boardId)).toEqual([]);
+    });
+
+    it('acknowledges a retry of the 60th message of a minute', async () => {
+        const { author, boardId } = await createChat(server);
+        const sender = await connectSocket(author);
+        const messages = await Promise.all(
+            Array.from({ length: 60 }, () =>
+                sender.sendMessage(boardId, 'More')
+            )
+        );
+
+        const retried = await sender.sendMessage(boardId, 'More', {
+            id: messages[59].id,
+        });
+
+        expect(retried).toEqual(messages[59]);
+    });
+
     it('refuses the 61st message of a minute and does not count retries', async () => {
         const { author, boardId } = await createChat(server);
         const sender = await connectSocket(author);

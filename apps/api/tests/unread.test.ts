@@ -97,6 +97,20 @@ describe('the unread dot', () => {
         }
     );
 
+    it('ignores a reaction to a hidden message until the message is revealed', async () => {
+        const { alex, maya, board } = await setUpFamily(server);
+        await postWordle(maya, 2);
+        const message = await sendMessage(maya, board.id, 'Two!');
+        await readChannel(alex, board.id, 'scores');
+        await readChannel(alex, board.id, 'messages');
+
+        await addReaction(maya, board.id, 'message', message.id);
+
+        expect(await isUnread(alex, board.id)).toBe(false);
+        await postWordle(alex, 3);
+        expect(await isUnread(alex, board.id)).toBe(true);
+    });
+
     it('ignores what a block hides', async () => {
         const { alex, maya, sam, board } = await setUpFamily(server);
         await alex.api.put(`/me/blocks/${maya.id}`).expect(204);

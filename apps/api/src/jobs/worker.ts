@@ -5,6 +5,7 @@ import {
     type RunnerOptions,
     type Task as WorkerTask,
 } from 'graphile-worker';
+import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Logger } from 'pino';
 
@@ -69,30 +70,42 @@ function createRunnerOptions(context: ServiceContext): RunnerOptions {
     };
 }
 
+/** Resolves when `runner` has failed, or has finished its jobs after `signal`. */
+async function waitUntilStopped(
+    runner: Runner,
+    signal: AbortSignal
+): Promise<void> {
+    // `stop` rejects if the runner is already stopping.
+    const stopRunner = (): Promise<unknown> =>
+        Promise.allSettled([runner.stop()]);
+    // A runner caches the failure of its first fetch and never fetches again.
+    runner.events.once('worker:getJob:error', () => void stopRunner());
+    // Not `runner.promise`, which can stay pending forever after a failed batch.
+    await Promise.allSettled([
+        once(runner.events, 'pool:gracefulShutdown', { signal }),
+    ]);
+    await stopRunner();
+}
+
 /** Migrates the job tables, then runs jobs until `stop`, across outages. */
 export async function startWorker(context: ServiceContext): Promise<Worker> {
     const options = createRunnerOptions(context);
     const stopRequest = new AbortController();
 
-    async function waitUntilStopped(runner: Runner): Promise<void> {
-        // `stop` rejects only if the runner is already stopping.
-        const stopRunner = (): void => void Promise.allSettled([runner.stop()]);
-        stopRequest.signal.addEventListener('abort', stopRunner);
-        if (stopRequest.signal.aborted) {
-            stopRunner();
-        }
-        await runner.promise;
-        stopRequest.signal.removeEventListener('abort', stopRunner);
-    }
-
     async function superviseRunner(firstRunner: Runner): Promise<void> {
-        await waitUntilStopped(firstRunner);
-        while (!stopRequest.signal.aborted) {
+        const { signal } = stopRequest;
+        await waitUntilStopped(firstRunner, signal);
+        while (!signal.aborted) {
             try {
-                await waitUntilStopped(await run(options));
+                await sleep(RESTART_DELAY_MS, undefined, { signal });
+                await waitUntilStopped(await run(options), signal);
             } catch (error) {
-                context.logger.warn({ err: error }, 'Worker restart failed');
-                await sleep(RESTART_DELAY_MS);
+                if (!signal.aborted) {
+                    context.logger.warn(
+                        { err: error },
+                        'Worker restart failed'
+                    );
+                }
             }
         }
     }

@@ -59,7 +59,11 @@ async function processEvent(
  * Processes a socket's events one after the other, so that messages keep their
  * order and `board:leave` cannot overtake `board:join`.
  */
-function listenForEvents(context: ServiceContext, socket: Socket): void {
+function listenForEvents(
+    context: ServiceContext,
+    socket: Socket,
+    trackTask: (task: Promise<void>) => void
+): void {
     let previousEvent = Promise.resolve();
     let pendingCount = 0;
 
@@ -83,6 +87,7 @@ function listenForEvents(context: ServiceContext, socket: Socket): void {
                 socket.disconnect();
             }
         });
+        trackTask(previousEvent);
     });
 }
 
@@ -108,7 +113,30 @@ async function authenticateHandshake(
     }
 }
 
-export function acceptConnections(io: Server, context: ServiceContext): void {
-    io.use((socket, next) => void authenticateHandshake(context, socket, next));
-    io.on('connection', (socket) => listenForEvents(context, socket));
+export interface Connections {
+    /** Resolves when the handshakes and events received so far are processed. */
+    drain(): Promise<void>;
+}
+
+export function acceptConnections(
+    io: Server,
+    context: ServiceContext
+): Connections {
+    const pendingTasks = new Set<Promise<void>>();
+    function trackTask(task: Promise<void>): void {
+        pendingTasks.add(task);
+        void task.finally(() => pendingTasks.delete(task));
+    }
+
+    io.use((socket, next) =>
+        trackTask(authenticateHandshake(context, socket, next))
+    );
+    io.on('connection', (socket) =>
+        listenForEvents(context, socket, trackTask)
+    );
+    return {
+        async drain() {
+            await Promise.all(pendingTasks);
+        },
+    };
 }

@@ -23,7 +23,10 @@ export async function createBoard(
 export function postScore(
     user: TestUser,
     rawText: string,
-    { id = randomUUID() as string, sharedAt = '2100-01-01T00:00:00Z' } = {}
+    {
+        id = randomUUID(),
+        sharedAt = '2100-01-01T00:00:00Z',
+    }: { id?: string; sharedAt?: string } = {}
 ) {
     return user.api.post('/scores').send({ id, rawText, sharedAt });
 }

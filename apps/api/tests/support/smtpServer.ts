@@ -3,7 +3,7 @@ import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 
-/** Accepts mail on loopback. `beforeReply` can hold a delivery open. */
+/** Accepts mail on loopback. `beforeReply` can delay or refuse a delivery. */
 export async function startSmtpServer() {
     const mails: { to: string; source: string }[] = [];
     const hooks = { beforeReply: () => Promise.resolve() };
@@ -20,7 +20,7 @@ export async function startSmtpServer() {
                     })
                 )
                 .then(() => hooks.beforeReply())
-                .then(() => reply());
+                .then(() => reply(), reply);
         },
     });
     const listener = server.listen(0, '127.0.0.1');

@@ -23,6 +23,9 @@ export async function connectSocket(
     await new Promise<void>((resolve, reject) => {
         socket.once('connect', resolve);
         socket.once('connect_error', reject);
+        if (!reconnection) {
+            socket.once('disconnect', (reason) => reject(new Error(reason)));
+        }
     });
 
     /** Resolves to the acknowledgement, whether it accepts or refuses. */

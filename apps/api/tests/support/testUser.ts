@@ -12,6 +12,13 @@ export function createEmail() {
     return `${randomUUID()}@example.com`;
 }
 
+function createSessionClient(url: string, token: string, timeZone: string) {
+    return createClient(url, {
+        Authorization: `Bearer ${token}`,
+        'X-Time-Zone': timeZone,
+    });
+}
+
 /** Signs in through the emailed code and completes Setup. */
 export async function signUp(
     url: string,
@@ -25,10 +32,7 @@ export async function signUp(
         .send({ email, code: mailbox.findSignInCode(email) })
         .expect(200);
     const token: string = body.token;
-    const api = createClient(url, {
-        Authorization: `Bearer ${token}`,
-        'X-Time-Zone': timeZone,
-    });
+    const api = createSessionClient(url, token, timeZone);
     await api.patch('/me').send({ name, iconId: 0 }).expect(200);
     return {
         id: body.user.id as string,
@@ -42,3 +46,12 @@ export async function signUp(
 }
 
 export type TestUser = Awaited<ReturnType<typeof signUp>>;
+
+/** Returns the same session, directed at another server process. */
+export function redirectUser(user: TestUser, url: string): TestUser {
+    return {
+        ...user,
+        url,
+        api: createSessionClient(url, user.token, user.timeZone),
+    };
+}
