@@ -61,7 +61,7 @@ test('acceptance check 9: others see an edited message marked "edited"', async (
     await expect(viewer.getText('Good mourning')).toBeHidden();
 });
 
-test('posting a score reveals the day’s messages', async ({
+test('posting a score fades in the day’s messages', async ({
     family: { alex, maya, boardId },
     openPhone,
 }) => {
@@ -70,10 +70,31 @@ test('posting a score reveals the day’s messages', async ({
     const phone = await openPhone({ account: alex });
     await openChat(phone, boardId);
     await phone.expectText('Hidden until you play');
+    await phone.page.evaluate(() =>
+        document.addEventListener('animationstart', ({ target }) =>
+            (target as Element).setAttribute('data-animated', '')
+        )
+    );
 
     await alex.postWordle(4);
 
-    await phone.expectText('It was CRANE');
+    await expect(
+        phone.page.locator('[data-animated]', { hasText: 'It was CRANE' })
+    ).toBeVisible();
+});
+
+test('a message on screen is hidden once its author posts a score', async ({
+    family: { alex, maya, boardId },
+    openPhone,
+}) => {
+    await maya.sendMessage(boardId, 'It is CRANE');
+    const phone = await openPhone({ account: alex });
+    await openChat(phone, boardId);
+    await phone.expectText('It is CRANE');
+
+    await maya.postWordle(3);
+
+    await phone.expectText('Hidden until you play');
 });
 
 test('a deleted message disappears from the other phone', async ({
@@ -200,6 +221,57 @@ test('new messages are followed at the bottom and counted further up', async ({
     await expect(phone.getButton('1 new message')).toBeHidden();
 });
 
+test('a chat opens at its end and loads no older page', async ({
+    family: { alex, maya, boardId },
+    openPhone,
+}) => {
+    await sendNumberedMessages([alex, maya], boardId, 40);
+    const phone = await openPhone({ account: alex });
+    await phone.page.setViewportSize({ width: 320, height: 640 });
+    const urls: string[] = [];
+    phone.page.on('request', (request) => urls.push(request.url()));
+
+    await openChat(phone, boardId);
+
+    await phone.getText('Message 40').hover();
+    expect(urls.filter((url) => url.includes('cursor='))).toEqual([]);
+});
+
+test('missing more than a page offline keeps the scroll position', async ({
+    family: { alex, maya, boardId },
+    openPhone,
+}) => {
+    await sendNumberedMessages([alex], boardId, 29);
+    const phone = await openPhone({ account: alex });
+    await openChat(phone, boardId);
+    await expect(phone.getText('Message 29')).toBeInViewport();
+    await scrollChat(phone, -3000);
+    await expect(phone.getText('Message 1')).toBeInViewport();
+    await phone.setOffline(true);
+    await sendNumberedMessages([maya], boardId, 45);
+
+    await phone.setOffline(false);
+
+    await phone.expectText('45 new messages');
+    await expect(phone.getButton(/^You: Message 1,/)).toBeInViewport();
+});
+
+test('sending while scrolled back shows the sent message', async ({
+    family: { alex, maya, boardId },
+    openPhone,
+}) => {
+    await sendNumberedMessages([alex, maya], boardId, 29);
+    const phone = await openPhone({ account: alex });
+    await openChat(phone, boardId);
+    await expect(phone.getText('Message 29')).toBeInViewport();
+    await scrollChat(phone, -600);
+    await expect(phone.getButton('Go to the latest message')).toBeVisible();
+
+    await sendFromComposer(phone, 'Hello');
+
+    await expect(phone.getButton(/^You: Hello/)).toBeInViewport();
+});
+
 test('messages written offline arrive once and in order, and the chat catches up', async ({
     family: { alex, maya, boardId },
     openPhone,
@@ -213,8 +285,7 @@ test('messages written offline arrive once and in order, and the chat catches up
     await sendFromComposer(author, 'Line one');
     await sendFromComposer(author, 'Line two');
     await author.expectText('Sends when you’re back online');
-    await sendFromComposer(viewer, 'Line zero');
-    await expect(viewer.getText('Sending…')).toBeHidden();
+    await maya.sendMessage(boardId, 'Line zero');
 
     await author.setOffline(false);
 

@@ -133,6 +133,21 @@ test('Chat after playing', async ({ createAccount, openPhone }) => {
     await phone.capture('chat-offline');
 });
 
+test('Chat on a slow connection', async ({ createAccount, openPhone }) => {
+    const alex = await createAccount('Alex');
+    const maya = await createAccount('Maya');
+    const board = await alex.createBoard('Family', 'wordle', [maya]);
+    await maya.sendMessage(board.id, 'How did it go?');
+    const phone = await openPhone({ account: alex });
+    await phone.page.routeWebSocket(/socket\.io/, () => {});
+    await phone.launch();
+    await openChat(phone, board.id);
+
+    await sendFromComposer(phone, 'Got it in four');
+    await phone.expectText('Sending…');
+    await phone.capture('chat-sending');
+});
+
 test('Chat without messages', async ({ createAccount, openPhone }) => {
     const alex = await createAccount('Alex');
     const board = await alex.createBoard();

@@ -15,6 +15,7 @@ export async function openChat(phone: Phone, boardId: string) {
 export async function sendFromComposer(phone: Phone, text: string) {
     await getComposer(phone).fill(text);
     await phone.pressButton('Send');
+    await expect(getComposer(phone)).toHaveValue('');
 }
 
 /** Sends "Message 1" to "Message <messageCount>". */

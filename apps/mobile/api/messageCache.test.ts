@@ -3,7 +3,7 @@ import { QueryClient } from '@tanstack/react-query';
 import {
     addCachedMessage,
     applyCachedEdit,
-    dropOldestPages,
+    compactHistory,
     type MessageHistory,
     removeCachedMessage,
 } from '@/api/messageCache';
@@ -146,19 +146,19 @@ it('keeps a newer response over an edit that arrived during the fetch', async ()
     expect(listTexts(cache)).toEqual(['Second']);
 });
 
-it('drops all but the four newest pages', () => {
+it('compacts the history into one page of the four newest pages', () => {
     const cache = createCache(
         ...[5, 4, 3, 2, 1].map((sequence) =>
-            createMessagePage([createMessage(sequence)])
+            createMessagePage([createMessage(sequence)], String(sequence))
         )
     );
 
-    dropOldestPages(cache, BOARD_ID);
+    compactHistory(cache, BOARD_ID);
 
-    expect(listTexts(cache)).toEqual([
-        'Message 5',
-        'Message 4',
-        'Message 3',
-        'Message 2',
+    expect(cache.getQueryData<MessageHistory>(queryKey)!.pages).toMatchObject([
+        {
+            messages: [5, 4, 3, 2].map((sequence) => ({ sequence })),
+            nextCursor: '2',
+        },
     ]);
 });

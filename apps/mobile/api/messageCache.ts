@@ -1,4 +1,4 @@
-import type { Message } from '@daymedal/domain';
+import type { BoardEvents, Message } from '@daymedal/domain';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 
 import { MAX_PAGE_COUNT } from '@/api/cachePersistence';
@@ -129,6 +129,25 @@ export function removeCachedMessage(
     );
 }
 
+/** Whether the score may hide a message that the cache holds as visible. */
+export function canScoreHideMessages(
+    queryClient: QueryClient,
+    boardId: string,
+    score: BoardEvents['score:new']
+): boolean {
+    const history = queryClient.getQueryData<MessageHistory>(
+        queryKeys.messages(boardId)
+    );
+    return (history?.pages ?? [])
+        .flatMap((page) => page.messages)
+        .some(
+            ({ userId, isHidden, puzzleDay }) =>
+                userId === score.userId &&
+                !isHidden &&
+                puzzleDay >= score.puzzleDay
+        );
+}
+
 /** Also replaces a first fetch in flight, which invalidating alone would join. */
 export async function refetchMessages(
     queryClient: QueryClient,
@@ -139,17 +158,25 @@ export async function refetchMessages(
     await queryClient.invalidateQueries({ queryKey });
 }
 
-/** Reopening refetches page by page, so a deep history would delay it. */
-export function dropOldestPages(
+/**
+ * Merges the newest pages into one and drops the rest. A refetch reads page by
+ * page, so several pages would delay the new messages on reopening.
+ */
+export function compactHistory(
     queryClient: QueryClient,
     boardId: string
 ): void {
     queryClient.setQueryData<MessageHistory>(
         queryKeys.messages(boardId),
-        (history) =>
-            history && {
-                pages: history.pages.slice(0, MAX_PAGE_COUNT),
-                pageParams: history.pageParams.slice(0, MAX_PAGE_COUNT),
-            }
+        (history) => {
+            const page = history?.pages
+                .slice(0, MAX_PAGE_COUNT)
+                .reduce((newer, { messages, nextCursor }) => ({
+                    ...newer,
+                    messages: [...newer.messages, ...messages],
+                    nextCursor,
+                }));
+            return page && { pages: [page], pageParams: [undefined] };
+        }
     );
 }

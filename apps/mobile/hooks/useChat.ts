@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useShallow } from 'zustand/shallow';
 
 import { useLeaderboardQuery } from '@/api/calls/leaderboardHooks';
-import { useMessagesQuery } from '@/api/calls/messageHooks';
+import { useMessagesQuery } from '@/api/calls/messageHistoryHooks';
 import type { MessageHistory } from '@/api/messageCache';
 import { useMessageEvents } from '@/api/realtime/useMessageEvents';
 import type { Leaderboard } from '@/api/types';

@@ -1,4 +1,9 @@
-import type { Mention } from '@daymedal/domain';
+import {
+    countCodePoints,
+    isBlank,
+    MAX_MESSAGE_LENGTH,
+    type Mention,
+} from '@daymedal/domain';
 
 /** A message being written; `mentions` are ordered by `start`. */
 export interface Draft {
@@ -109,6 +114,18 @@ export function insertMention(
         },
         caretIndex: range.start + label.length + 1,
     };
+}
+
+export function areDraftsEqual(first: Draft, second: Draft): boolean {
+    return (
+        first.text === second.text &&
+        JSON.stringify(first.mentions) === JSON.stringify(second.mentions)
+    );
+}
+
+/** Whether the server accepts the text of a trimmed `draft`. */
+export function canSendDraft({ text }: Draft): boolean {
+    return !isBlank(text) && countCodePoints(text) <= MAX_MESSAGE_LENGTH;
 }
 
 export function trimDraft({ text, mentions }: Draft): Draft {

@@ -2,6 +2,7 @@ import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
 import type { io } from 'socket.io-client';
 
+import type { ChatListAdapter } from '@/platform/chatList';
 import type { ClipboardAdapter } from '@/platform/clipboard';
 import type { LinksAdapter } from '@/platform/links';
 import type { NetworkAdapter } from '@/platform/network';
@@ -28,6 +29,7 @@ export interface Adapters {
     links: LinksAdapter;
     notifications: NotificationsAdapter;
     timePicker: TimePickerAdapter;
+    ChatList: ChatListAdapter;
     ShareReceiver: ComponentType<ShareReceiverProps>;
     getInstallReferrer: () => Promise<string | null>;
     openShareSheet: (message: string) => Promise<void>;

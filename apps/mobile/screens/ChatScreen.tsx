@@ -1,6 +1,6 @@
 import type { LegendListRef } from '@legendapp/list/react-native';
 import { type ReactNode, useLayoutEffect, useRef } from 'react';
-import { Keyboard, StyleSheet, type TextInput } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 import { KeyboardGestureArea } from 'react-native-keyboard-controller';
 
 import {
@@ -56,22 +56,14 @@ export function ChatScreen({
         }
     }, [navigation, board]);
 
-    // The keyboard would cover a sheet.
     const actions: ChatActions = {
         ...commands,
         openMenu(item) {
-            Keyboard.dismiss();
             playHaptic('selection');
             menuSheet.open(item);
         },
-        openHiddenDay({ puzzleDay }) {
-            Keyboard.dismiss();
-            hiddenDaySheet.open(puzzleDay);
-        },
-        deleteMessage({ id }) {
-            Keyboard.dismiss();
-            deleteSheet.open(id);
-        },
+        openHiddenDay: ({ puzzleDay }) => hiddenDaySheet.open(puzzleDay),
+        deleteMessage: ({ id }) => deleteSheet.open(id),
         editMessage({ id, text, mentions }) {
             const draft = { text: text ?? '', mentions };
             setMessageEdit(boardId, { messageId: id, original: draft, draft });
@@ -90,17 +82,16 @@ export function ChatScreen({
                         onPlay={() => playGame(board.gameId)}
                     />
                 )}
-                {items.length > 0 ? (
-                    <MessageList
-                        items={items}
-                        openedHiddenDay={hiddenDaySheet.subject}
-                        olderMessagesState={chat.olderMessagesState}
-                        onLoadOlder={chat.loadOlderMessages}
-                        listRef={listRef}
-                    />
-                ) : (
-                    <ChatPlaceholder pendingQuery={chat.pendingQuery} />
-                )}
+                <MessageList
+                    items={items}
+                    placeholder={
+                        <ChatPlaceholder pendingQuery={chat.pendingQuery} />
+                    }
+                    openedHiddenDay={hiddenDaySheet.subject}
+                    olderMessagesState={chat.olderMessagesState}
+                    onLoadOlder={chat.loadOlderMessages}
+                    listRef={listRef}
+                />
                 {board && (
                     <Composer
                         boardId={boardId}
@@ -120,7 +111,11 @@ export function ChatScreen({
                 )}
             </KeyboardGestureArea>
             {menuSheet.subject && (
-                <MessageMenu sheet={menuSheet} item={menuSheet.subject} />
+                <MessageMenu
+                    sheet={menuSheet}
+                    openedItem={menuSheet.subject}
+                    items={items}
+                />
             )}
             {board && hiddenDaySheet.subject !== undefined && (
                 <HiddenDaySheet

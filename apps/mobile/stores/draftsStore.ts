@@ -1,4 +1,4 @@
-import type { Draft } from '@/lib/drafts';
+import { areDraftsEqual, type Draft, trimDraft } from '@/lib/drafts';
 import { createPersistedStore } from '@/stores/createPersistedStore';
 
 export interface MessageEdit {
@@ -32,5 +32,21 @@ export function setMessageEdit(
 export function endMessageEdit(boardId: string, messageId: string): void {
     if (useDraftsStore.getState().edits[boardId]?.messageId === messageId) {
         setMessageEdit(boardId, undefined);
+    }
+}
+
+/** Ends the edit, unless the user typed more while `saved` was being saved. */
+export function completeMessageEdit(
+    boardId: string,
+    messageId: string,
+    saved: Draft
+): void {
+    const edit = useDraftsStore.getState().edits[boardId];
+    if (edit?.messageId === messageId) {
+        const isUnchanged = areDraftsEqual(trimDraft(edit.draft), saved);
+        setMessageEdit(
+            boardId,
+            isUnchanged ? undefined : { ...edit, original: saved }
+        );
     }
 }

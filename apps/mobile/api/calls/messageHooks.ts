@@ -1,81 +1,26 @@
 import type { Message, MessageContent } from '@daymedal/domain';
-import {
-    useInfiniteQuery,
-    type UseInfiniteQueryResult,
-    useMutation,
-    type UseMutationResult,
-} from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useEffect } from 'react';
 
 import { getErrorMessage, hasErrorCode } from '@/api/errors';
 import {
     addCachedMessage,
     applyCachedEdit,
-    dropOldestPages,
-    type MessageHistory,
     refetchMessages,
     removeCachedMessage,
 } from '@/api/messageCache';
-import { queryKeys } from '@/api/queryKeys';
 import { type Services, useServices } from '@/api/services';
-import type { MessagePage } from '@/api/types';
 import type { Draft } from '@/lib/drafts';
-import { endMessageEdit, setDraft } from '@/stores/draftsStore';
+import {
+    completeMessageEdit,
+    endMessageEdit,
+    setDraft,
+} from '@/stores/draftsStore';
 import {
     addPendingPosts,
     type PendingMessage,
 } from '@/stores/pendingPostsStore';
 import { showErrorToast } from '@/toast';
-
-/**
- * New messages lengthen the first page. A refetch reads as many again, or the
- * oldest loaded ones would disappear while they are on screen.
- */
-async function fetchMessagePage(
-    { api, queryClient }: Services,
-    boardId: string,
-    cursor: string | undefined
-): Promise<MessagePage> {
-    const cached = queryClient.getQueryData<MessageHistory>(
-        queryKeys.messages(boardId)
-    );
-    const minLength = cursor ? 0 : (cached?.pages[0]?.messages.length ?? 0);
-    let page = (await api.listMessages({ id: boardId, cursor })).data;
-    while (page.nextCursor !== null && page.messages.length < minLength) {
-        const { messages, nextCursor } = (
-            await api.listMessages({ id: boardId, cursor: page.nextCursor })
-        ).data;
-        page = {
-            ...page,
-            messages: [...page.messages, ...messages],
-            nextCursor,
-        };
-    }
-    return page;
-}
-
-export function useMessagesQuery(
-    boardId: string
-): UseInfiniteQueryResult<MessageHistory> {
-    const services = useServices();
-    const { queryClient } = services;
-
-    useEffect(
-        () => () => dropOldestPages(queryClient, boardId),
-        [queryClient, boardId]
-    );
-
-    return useInfiniteQuery({
-        queryKey: queryKeys.messages(boardId),
-        queryFn: ({ pageParam }) =>
-            fetchMessagePage(services, boardId, pageParam),
-        initialPageParam: undefined as string | undefined,
-        getNextPageParam: (page) => page.nextCursor,
-        // No message events are merged while the chat is closed.
-        staleTime: 0,
-    });
-}
 
 /** Queues a message; the queue worker sends it with `deliverMessage`. */
 export function queueMessage(boardId: string, draft: Draft): void {
@@ -123,9 +68,12 @@ export function useEditMessage(): UseMutationResult<
     return useMutation({
         mutationFn: (content: MessageContent) =>
             realtime.request('message:edit', content),
-        onSuccess(message) {
+        onSuccess(message, { text, mentions }) {
             applyCachedEdit(queryClient, message);
-            endMessageEdit(message.boardId, message.id);
+            completeMessageEdit(message.boardId, message.id, {
+                text,
+                mentions,
+            });
         },
         onError: createErrorHandler('Couldn’t save your edit.'),
     });

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import {
     addCachedMessage,
     applyCachedEdit,
+    canScoreHideMessages,
     refetchMessages,
     removeCachedMessage,
 } from '@/api/messageCache';
@@ -12,21 +13,11 @@ import { useServices } from '@/api/services';
 /** Keeps the cached history of a board current while its chat is open. */
 export function useMessageEvents(boardId: string): void {
     const { realtime, queryClient } = useServices();
-    useBoardRoom(boardId);
+    // Only a fetch that starts after the join leaves no gap before the events.
+    useBoardRoom(boardId, () => void refetchMessages(queryClient, boardId));
 
     useEffect(() => {
-        // Events flow only once the join is acknowledged, so only a fetch that
-        // starts after it leaves no gap. Joining a room again has no effect.
-        function refetchAfterJoin(): void {
-            realtime.request('board:join', { boardId }).then(
-                () => refetchMessages(queryClient, boardId),
-                // A dropped connection runs this again on 'connect'.
-                () => {}
-            );
-        }
-
         const unsubscribers = [
-            realtime.subscribe('connect', refetchAfterJoin),
             realtime.subscribe('message:new', (message) =>
                 addCachedMessage(queryClient, message)
             ),
@@ -36,10 +27,14 @@ export function useMessageEvents(boardId: string): void {
             realtime.subscribe('message:deleted', (message) =>
                 removeCachedMessage(queryClient, message)
             ),
+            // A score hides what its author wrote earlier that day from those
+            // who have not played, which only the server can decide.
+            realtime.subscribe('score:new', (score) => {
+                if (canScoreHideMessages(queryClient, boardId, score)) {
+                    void refetchMessages(queryClient, boardId);
+                }
+            }),
         ];
-        if (realtime.isConnected()) {
-            refetchAfterJoin();
-        }
         return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
     }, [realtime, queryClient, boardId]);
 }

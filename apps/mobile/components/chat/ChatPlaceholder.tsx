@@ -1,5 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -19,17 +21,24 @@ interface ChatPlaceholderProps {
     pendingQuery?: ComponentProps<typeof QueryFallback>['query'];
 }
 
-/** Takes the position of the list while it has no rows. */
+/** Covers the list while it has no rows. */
 export function ChatPlaceholder({
     pendingQuery,
 }: ChatPlaceholderProps): ReactNode {
+    const { height: keyboardTranslation } = useReanimatedKeyboardAnimation();
+    // Stays centered in the area that the keyboard leaves.
+    const keyboardStyle = useAnimatedStyle(() => ({
+        transform: [{ translateY: keyboardTranslation.get() / 2 }],
+    }));
     const skeleton = SKELETON_BUBBLES.map(({ width, isOwn }) => (
         <View key={width} style={isOwn && styles.own}>
             <Skeleton width={width} height={40} />
         </View>
     ));
     return (
-        <ScrollView
+        <Animated.ScrollView
+            keyboardDismissMode="on-drag"
+            style={[StyleSheet.absoluteFill, keyboardStyle]}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
         >
@@ -42,7 +51,7 @@ export function ChatPlaceholder({
                     description="Say hello. Once you’ve played, what you write stays hidden from friends until they play too."
                 />
             )}
-        </ScrollView>
+        </Animated.ScrollView>
     );
 }
 

@@ -1,5 +1,5 @@
-import { countCodePoints, isBlank, MAX_MESSAGE_LENGTH } from '@daymedal/domain';
-import { type ReactNode, type RefObject } from 'react';
+import { countCodePoints } from '@daymedal/domain';
+import type { ReactNode, RefObject } from 'react';
 import {
     ActivityIndicator,
     TextInput,
@@ -17,7 +17,13 @@ import { MentionPicker } from '@/components/chat/MentionPicker';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { useDraftInput } from '@/hooks/useDraftInput';
-import { type Draft, EMPTY_DRAFT, trimDraft } from '@/lib/drafts';
+import {
+    areDraftsEqual,
+    canSendDraft,
+    type Draft,
+    EMPTY_DRAFT,
+    trimDraft,
+} from '@/lib/drafts';
 import {
     endMessageEdit,
     setDraft,
@@ -32,10 +38,17 @@ import {
     sizes,
     spacing,
     typography,
+    useInputColors,
     useTheme,
 } from '@/theme';
 
 const MAX_HEIGHT_RATIO = 0.18;
+/**
+ * The tap on Send also accepts a pending autocorrection on iOS, whose change
+ * event follows the press. Sending at once would send the typo and leave the
+ * corrected text in the field (facebook/react-native#27019).
+ */
+const AUTOCORRECT_DELAY_MS = 30;
 
 interface ComposerProps {
     boardId: string;
@@ -57,6 +70,7 @@ export function Composer({
 }: ComposerProps): ReactNode {
     const styles = useStyles();
     const { colors } = useTheme();
+    const inputColors = useInputColors();
     const paddingBottom = useKeyboardOffset() + spacing.sm;
     const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
     const edit = useDraftsStore((state) => state.edits[boardId]);
@@ -72,17 +86,26 @@ export function Composer({
     );
 
     const content = trimDraft(draft);
-    const length = countCodePoints(content.text);
-    const canSubmit = !isBlank(content.text) && length <= MAX_MESSAGE_LENGTH;
+    const canSubmit = canSendDraft(content);
+    const isSaving = edit !== undefined && isSavingEdit;
 
+    // Reads the store, because the text may have changed since the press.
     function submitDraft(): void {
-        if (!edit) {
-            onSend(content);
+        const { drafts, edits } = useDraftsStore.getState();
+        const latestEdit = edits[boardId];
+        const latest = trimDraft(
+            latestEdit?.draft ?? drafts[boardId] ?? EMPTY_DRAFT
+        );
+        if (!canSendDraft(latest)) {
+            return;
+        }
+        if (!latestEdit) {
+            onSend(latest);
             setDraft(boardId, undefined);
-        } else if (JSON.stringify(content) === JSON.stringify(edit.original)) {
-            endMessageEdit(boardId, edit.messageId);
+        } else if (areDraftsEqual(latest, latestEdit.original)) {
+            endMessageEdit(boardId, latestEdit.messageId);
         } else {
-            onSaveEdit(edit.messageId, content);
+            onSaveEdit(latestEdit.messageId, latest);
         }
     }
 
@@ -103,27 +126,28 @@ export function Composer({
                     onCancel={() => endMessageEdit(boardId, edit.messageId)}
                 />
             )}
-            <LengthCounter length={length} />
+            <LengthCounter length={countCodePoints(content.text)} />
             <View style={styles.row}>
                 <TextInput
                     {...inputProps}
                     ref={inputRef}
                     aria-label="Message"
                     placeholder="Message"
-                    placeholderTextColor={colors.secondaryText}
-                    selectionColor={colors.link}
+                    {...inputColors}
                     maxFontSizeMultiplier={MAX_FONT_SCALE}
                     multiline
                     style={[styles.input, { maxHeight }]}
                 />
                 <Touchable
                     aria-label={edit ? 'Save' : 'Send'}
-                    aria-busy={isSavingEdit}
-                    disabled={!canSubmit || (edit && isSavingEdit)}
-                    onPress={submitDraft}
+                    aria-busy={isSaving}
+                    disabled={!canSubmit || isSaving}
+                    onPress={() =>
+                        setTimeout(submitDraft, AUTOCORRECT_DELAY_MS)
+                    }
                     style={[styles.submit, !canSubmit && styles.disabled]}
                 >
-                    {edit && isSavingEdit ? (
+                    {isSaving ? (
                         <ActivityIndicator color={colors.onPrimary} />
                     ) : (
                         <Icon

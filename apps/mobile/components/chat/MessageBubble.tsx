@@ -14,7 +14,9 @@ import {
     type TextSegment,
 } from '@/lib/messageText';
 
-const LONG_PRESS_DELAY_MS = 350;
+/** Keeps the bubble under a finger that starts to scroll from flashing. */
+const PRESS_DELAY_MS = 100;
+const LONG_PRESS_DELAY_MS = 300;
 
 export function MessageBubble({ item }: { item: MessageItem }): ReactNode {
     const { message, author, isOwn, isClusterEnd } = item;
@@ -82,6 +84,7 @@ export function MessageBubble({ item }: { item: MessageItem }): ReactNode {
                 );
                 (action?.onSelect ?? openMenu)();
             }}
+            unstable_pressDelay={PRESS_DELAY_MS}
             delayLongPress={LONG_PRESS_DELAY_MS}
             onLongPress={openMenu}
             hitSlop={2}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useChatActions } from '@/components/chat/chatActions';
@@ -9,6 +9,9 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useUser } from '@/hooks/useUser';
 import type { ChatMessage, MessageItem } from '@/lib/chatItems';
 import { spacing } from '@/theme';
+
+/** A status under every quick send would move the list up and back down. */
+const STATUS_DELAY_MS = 1000;
 
 function DeliveryFailure({ message }: { message: ChatMessage }): ReactNode {
     const { retryMessage, discardMessage } = useChatActions();
@@ -41,9 +44,20 @@ function DeliveryFailure({ message }: { message: ChatMessage }): ReactNode {
 }
 
 function DeliveryStatus(): ReactNode {
+    const isOnline = useIsOnline();
+    const [isDelayed, setIsDelayed] = useState(false);
+
+    useEffect(() => {
+        const timer = setTimeout(() => setIsDelayed(true), STATUS_DELAY_MS);
+        return () => clearTimeout(timer);
+    }, []);
+
+    if (isOnline && !isDelayed) {
+        return null;
+    }
     return (
         <Text variant="caption" color="secondaryText" style={styles.status}>
-            {useIsOnline() ? 'Sending…' : 'Sends when you’re back online'}
+            {isOnline ? 'Sending…' : 'Sends when you’re back online'}
         </Text>
     );
 }

@@ -1,4 +1,3 @@
-import { KeyboardAwareLegendList } from '@legendapp/list/keyboard';
 import type { LegendListRef } from '@legendapp/list/react-native';
 import {
     type ReactNode,
@@ -11,6 +10,7 @@ import { StyleSheet } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { shallow } from 'zustand/shallow';
 
+import { useServices } from '@/api/services';
 import { HiddenDayRow } from '@/components/chat/HiddenRows';
 import { useKeyboardOffset } from '@/components/chat/KeyboardDock';
 import { MessageRow } from '@/components/chat/MessageRow';
@@ -28,6 +28,8 @@ const PREFETCH_THRESHOLD = 1;
 
 interface MessageListProps {
     items: ChatItem[];
+    /** Shown while `items` is empty. */
+    placeholder: ReactNode;
     /** The collapsed puzzle day last opened, whose messages fade in. */
     openedHiddenDay: number | undefined;
     olderMessagesState: OlderMessagesState;
@@ -67,17 +69,24 @@ function useUnseenCount(
         : sequences.filter((sequence) => sequence > seenSequence).length;
 }
 
+/**
+ * Stays mounted without items: it learns the keyboard's height from events, so
+ * mounted under an open keyboard it would leave its last rows covered.
+ */
 export function MessageList({
     items,
+    placeholder,
     openedHiddenDay,
     olderMessagesState,
     onLoadOlder,
     listRef,
 }: MessageListProps): ReactNode {
+    const { ChatList } = useServices().adapters;
     const keyboardOffset = useKeyboardOffset();
     const swipeOffset = useSharedValue(0);
     // Until its initial scroll to the end, the list counts as near its start.
     const [isPositioned, setIsPositioned] = useState(false);
+    const isEmpty = items.length === 0;
     const unseenCount = useUnseenCount(listRef, items);
 
     function loadOlderIfAvailable(): void {
@@ -129,7 +138,7 @@ export function MessageList({
 
     return (
         <TimeSwipe offset={swipeOffset}>
-            <KeyboardAwareLegendList
+            <ChatList
                 ref={listRef}
                 testID="message-list"
                 data={items}
@@ -145,11 +154,11 @@ export function MessageList({
                 maintainScrollAtEnd
                 maintainScrollAtEndThreshold={FOLLOW_THRESHOLD}
                 maintainVisibleContentPosition
-                onReady={() => setIsPositioned(true)}
+                onReady={() => setIsPositioned(!isEmpty)}
                 onStartReached={loadOlderIfAvailable}
                 onStartReachedThreshold={PREFETCH_THRESHOLD}
                 ListHeaderComponent={
-                    olderMessagesState === 'none' ? null : (
+                    isEmpty || olderMessagesState === 'none' ? null : (
                         <OlderMessagesStatus
                             hasFailed={olderMessagesState === 'failed'}
                             onRetry={onLoadOlder}
@@ -162,7 +171,8 @@ export function MessageList({
                 contentContainerStyle={styles.content}
                 style={styles.list}
             />
-            {unseenCount !== null && (
+            {isEmpty && placeholder}
+            {!isEmpty && unseenCount !== null && (
                 <NewMessagesButton
                     messageCount={unseenCount}
                     onPress={() =>

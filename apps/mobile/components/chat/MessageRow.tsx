@@ -31,7 +31,7 @@ const FADE_IN = {
 interface MessageRowProps {
     item: MessageItem;
     swipeOffset: SharedValue<number>;
-    /** The row takes the position of a collapsed day. */
+    /** The row replaces a collapsed day. */
     wasCollapsed: boolean;
 }
 
@@ -42,7 +42,10 @@ export function MessageRow({
 }: MessageRowProps): ReactNode {
     const { message, author, isOwn, isClusterStart, isClusterEnd } = item;
     const { openMember } = useChatActions();
-    const [wasHidden] = useState(message.isHidden || wasCollapsed);
+    const [wasHidden, setWasHidden] = useState(wasCollapsed);
+    if (message.isHidden && !wasHidden) {
+        setWasHidden(true);
+    }
     const bubbleRatio = isOwn ? 1 : INCOMING_SWIPE_RATIO;
     const contentStyle = useAnimatedStyle(() => ({
         transform: [{ translateX: swipeOffset.get() * bubbleRatio }],

@@ -39,4 +39,4 @@ export function TimeSwipe({ offset, children }: TimeSwipeProps): ReactNode {
     );
 }
 
-const styles = StyleSheet.create({ area: { flex: 1 } });
+const styles = StyleSheet.create({ area: { flex: 1, overflow: 'hidden' } });

@@ -1,3 +1,4 @@
+import { BrowserChatList } from '@/dev/browser/BrowserChatList';
 import { browserNotifications } from '@/dev/browser/browserNotifications';
 import { browserPhotos } from '@/dev/browser/browserPhotos';
 import { BrowserShareReceiver } from '@/dev/browser/BrowserShareReceiver';
@@ -54,6 +55,7 @@ export function createBrowserAdapters(): Adapters {
         links,
         notifications: browserNotifications,
         timePicker: { kind: 'inline', Picker: BrowserTimePicker },
+        ChatList: BrowserChatList,
         ShareReceiver: BrowserShareReceiver,
         // `?referrer=` stands for the Play Store link that installed the app.
         getInstallReferrer: async () =>

@@ -1,21 +1,21 @@
-import { focusManager } from '@tanstack/react-query';
 import {
-    act,
     fireEvent,
     screen,
     userEvent,
+    within,
 } from '@testing-library/react-native';
 
 import {
     getBubble,
     openChat,
+    openMenu,
     renderChat,
     selectMenuAction,
+    sendMessage,
     waitForLayout,
 } from '@/tests/support/chat';
 import {
     type FakeRequest,
-    type FakeServer,
     NETWORK_ERROR,
     NO_ANSWER,
 } from '@/tests/support/fakeServer';
@@ -26,7 +26,6 @@ import {
     createMessagePage,
 } from '@/tests/support/messages';
 import {
-    advanceTime,
     getCurrentRoute,
     pressButton,
     renderApp,
@@ -43,6 +42,16 @@ describe('states', () => {
         await renderChat([]);
 
         expect(screen.getByText('No messages yet')).toBeOnTheScreen();
+    });
+
+    it('keeps the list that tracks the keyboard when the first message is sent', async () => {
+        await renderChat([]);
+        const list = screen.getByTestId('message-list');
+
+        await sendMessage('Hello');
+
+        expect(within(list).getByText('Hello')).toBeOnTheScreen();
+        expect(screen.queryByText('No messages yet')).toBeNull();
     });
 
     it('loads on Retry after an error', async () => {
@@ -108,6 +117,21 @@ describe('messages', () => {
         });
     });
 
+    it.each([
+        ['renamed', 'sam'],
+        ['departed', 'former-member'],
+    ])(
+        'shows a mention of a %s member as it was written',
+        async (_, userId) => {
+            const mentions = [{ userId, start: 3, length: 6 }];
+            await renderChat([
+                createMessage(1, { text: 'Hi @Sammy', mentions }),
+            ]);
+
+            expect(screen.getByText('@Sammy')).toBeOnTheScreen();
+        }
+    );
+
     it('underlines a link and opens it', async () => {
         const { phone } = await renderChat([
             createMessage(1, { text: 'See example.com' }),
@@ -141,6 +165,8 @@ describe('messages', () => {
 });
 
 describe('hidden messages', () => {
+    const SCORE = { id: 'score', gameId: 'wordle', puzzleDay: TODAY } as const;
+
     it('reveals the day with one tap on Peek', async () => {
         const messages = [createHiddenMessage(1)];
         const { server } = await renderChat(messages, {
@@ -203,6 +229,28 @@ describe('hidden messages', () => {
 
         expect(await screen.findByText('Message 1')).toBeOnTheScreen();
         expect(screen.queryByText('No spoilers')).toBeNull();
+    });
+
+    it('hides a message when its author posts a score', async () => {
+        const messages = [createMessage(1)];
+        const { server } = await renderChat(messages);
+        messages[0] = createHiddenMessage(1);
+
+        await server.emit('score:new', { ...SCORE, userId: 'maya' });
+
+        expect(
+            await screen.findByText('Hidden until you play')
+        ).toBeOnTheScreen();
+    });
+
+    it('does not refetch for the score of a member who wrote nothing', async () => {
+        const { server } = await renderChat([createMessage(1)]);
+        const requestCount = server.getRequests('listMessages').length;
+
+        await server.emit('score:new', { ...SCORE, userId: 'sam' });
+        await waitForLayout();
+
+        expect(server.getRequests('listMessages')).toHaveLength(requestCount);
     });
 
     it('peeks at an earlier day from the sheet that names it', async () => {
@@ -270,6 +318,33 @@ describe('menu', () => {
         ).toBeOnTheScreen();
     });
 
+    it('closes when its message is deleted', async () => {
+        const { server } = await renderChat([createMessage(1)]);
+        await openMenu('Message 1');
+        expect(screen.getByText('Copy')).toBeOnTheScreen();
+
+        await server.emit('message:deleted', createMessage(1));
+        await waitForLayout();
+
+        expect(screen.queryByText('Copy')).toBeNull();
+    });
+
+    it('offers Edit once its pending message is delivered', async () => {
+        const { server } = await renderChat([], { 'message:send': NO_ANSWER });
+        await sendMessage('Hello');
+        await openMenu('Hello');
+        expect(screen.getByText('Copy')).toBeOnTheScreen();
+        expect(screen.queryByText('Edit')).toBeNull();
+        const { body } = server.getRequests('message:send')[0];
+
+        await server.emit(
+            'message:new',
+            createMessage(1, { ...body, userId: 'alex' })
+        );
+
+        expect(await screen.findByText('Edit')).toBeOnTheScreen();
+    });
+
     it('opens Report for the message', async () => {
         await renderChat([createMessage(1)]);
 
@@ -309,130 +384,5 @@ describe('menu', () => {
 
         await screen.findByText('Couldn’t delete your message.');
         expect(getBubble('Message 1')).toBeOnTheScreen();
-    });
-});
-
-describe('events', () => {
-    it('applies new, edited and deleted messages', async () => {
-        const { server } = await renderChat([
-            createMessage(1),
-            createMessage(2),
-        ]);
-
-        await server.emit('message:new', createMessage(3));
-        await server.emit(
-            'message:edited',
-            createMessage(1, {
-                text: 'Changed',
-                editedAt: '2027-01-10T12:01:00Z',
-            })
-        );
-        await server.emit('message:deleted', createMessage(2));
-        await waitForLayout();
-
-        expect(screen.getByText('Message 3')).toBeOnTheScreen();
-        expect(screen.getByText('Changed')).toBeOnTheScreen();
-        expect(screen.getByText('edited')).toBeOnTheScreen();
-        expect(screen.queryByText('Message 2')).toBeNull();
-    });
-
-    it('counts the messages that arrive while scrolled back', async () => {
-        const { server } = await renderChat(
-            Array.from({ length: 60 }, (_, index) => createMessage(index + 1))
-        );
-        const list = screen.getByTestId('message-list');
-        await userEvent.scrollTo(list, {
-            y: 0,
-            contentSize: { width: 390, height: 3700 },
-            layoutMeasurement: { width: 390, height: 2000 },
-        });
-        await waitForLayout();
-
-        await server.emit('message:new', createMessage(61));
-
-        expect(await screen.findByText('1 new message')).toBeOnTheScreen();
-    });
-
-    it('catches up on a message sent before a rejoin is acknowledged', async () => {
-        const messages = [createMessage(1)];
-        const { server, phone } = await renderChat(messages);
-        let acknowledgeJoin = () => {};
-        server.answers['board:join'] = new Promise<void>((resolve) => {
-            acknowledgeJoin = resolve;
-        });
-        await phone.setOnline(false);
-        await phone.setOnline(true);
-        await waitForLayout();
-
-        messages.push(createMessage(2));
-        acknowledgeJoin();
-
-        expect(await screen.findByText('Message 2')).toBeOnTheScreen();
-    });
-
-    it('keeps the oldest loaded message when new ones have filled the first page', async () => {
-        const messages = [createMessage(1)];
-        const { server } = await renderChat(messages);
-        await server.emit('message:new', createMessage(2));
-        const pages = [createMessagePage([createMessage(2)], '2'), NO_ANSWER];
-        server.answers.listMessages = ({ params }: FakeRequest) =>
-            pages[params.cursor ? 1 : 0];
-
-        await server.emit('board:changed', {
-            boardId: BOARD_ID,
-            change: 'visibility',
-        });
-        await waitForLayout();
-
-        expect(screen.getByText('Message 1')).toBeOnTheScreen();
-    });
-});
-
-describe('read position', () => {
-    function listSequences(server: FakeServer) {
-        return server
-            .getRequests('updateReadPosition')
-            .map(({ body }) => body.sequence);
-    }
-
-    it('advances on opening and with each new message', async () => {
-        const { server } = await renderChat([createMessage(1)]);
-
-        await server.emit('message:new', createMessage(2));
-        await advanceTime(0);
-
-        expect(
-            server.getRequests('updateReadPosition').map(({ body }) => body)
-        ).toEqual([
-            { channel: 'messages', sequence: 1 },
-            { channel: 'messages', sequence: 2 },
-        ]);
-    });
-
-    it('stays while another screen covers the chat', async () => {
-        const { server } = await renderChat([createMessage(1)], {
-            getMemberStats: NO_ANSWER,
-        });
-        await pressButton('Maya’s stats');
-
-        await server.emit('message:new', createMessage(2));
-        await waitForLayout();
-
-        expect(listSequences(server)).toEqual([1]);
-    });
-
-    it('waits in the background until the app returns', async () => {
-        const messages = [createMessage(1)];
-        const { server } = await renderChat(messages);
-        await act(async () => focusManager.setFocused(false));
-        messages.push(createMessage(2));
-        await server.emit('message:new', messages[1]);
-        await waitForLayout();
-        expect(listSequences(server)).toEqual([1]);
-
-        await act(async () => focusManager.setFocused(true));
-        await waitForLayout();
-
-        expect(listSequences(server)).toEqual([1, 2]);
     });
 });

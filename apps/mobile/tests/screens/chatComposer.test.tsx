@@ -20,7 +20,7 @@ import {
 } from '@/tests/support/fakeServer';
 import { createLeaderboard, createMember } from '@/tests/support/fixtures';
 import { createMessage } from '@/tests/support/messages';
-import { pressButton } from '@/tests/support/renderApp';
+import { advanceTime, pressButton } from '@/tests/support/renderApp';
 
 const REFUSAL = createRefusal(429, 'tooManyMessages', 'Slow down.');
 
@@ -110,7 +110,7 @@ describe('mentions', () => {
             createMember('Sam Lee', { userId: 'first', iconId: 0 }),
             createMember('Sam Lee', { userId: 'second', iconId: 1 }),
         ];
-        const { server } = await renderChat([], {
+        const { server } = await renderChat([createMessage(1)], {
             getLeaderboard: createLeaderboard({ members }),
         });
         fireEvent.changeText(getComposer(), '  Go @sam l');
@@ -135,6 +135,42 @@ describe('sending', () => {
         expect(getBubble('Hello')).toBeOnTheScreen();
         expect(screen.getByText('Sending…')).toBeOnTheScreen();
         expect(getComposer()).toHaveDisplayValue('');
+    });
+
+    it('shows no status for the first second', async () => {
+        await renderChat([createMessage(1)], { 'message:send': NO_ANSWER });
+        fireEvent.changeText(getComposer(), 'Hello');
+
+        fireEvent.press(getSendButton());
+        await advanceTime(500);
+
+        expect(screen.getByText('Hello')).toBeOnTheScreen();
+        expect(screen.queryByText('Sending…')).toBeNull();
+    });
+
+    it('sends the autocorrection that iOS reports after the press', async () => {
+        const { server } = await renderChat([createMessage(1)]);
+        fireEvent.changeText(getComposer(), 'Helo');
+
+        fireEvent.press(getSendButton());
+        fireEvent.changeText(getComposer(), 'Hello');
+        await waitForLayout();
+
+        expect(server.getRequests('message:send')).toMatchObject([
+            { body: { text: 'Hello' } },
+        ]);
+        expect(getComposer()).toHaveDisplayValue('');
+    });
+
+    it('sends once on a double tap', async () => {
+        const { server } = await renderChat([createMessage(1)]);
+        fireEvent.changeText(getComposer(), 'Hello');
+
+        fireEvent.press(getSendButton());
+        fireEvent.press(getSendButton());
+        await waitForLayout();
+
+        expect(server.getRequests('message:send')).toHaveLength(1);
     });
 
     it('shows it once when its event precedes the acknowledgement', async () => {
@@ -229,6 +265,46 @@ describe('editing', () => {
         expect(getComposer()).toHaveDisplayValue('My draft');
     });
 
+    it('keeps what is typed while the edit is being saved', async () => {
+        let acknowledgeEdit = (_message: object) => {};
+        await startEdit(
+            new Promise((resolve) => {
+                acknowledgeEdit = resolve;
+            })
+        );
+        fireEvent.changeText(getComposer(), 'Changed');
+        await pressButton('Save');
+        await waitForLayout();
+        fireEvent.changeText(getComposer(), 'Changed again');
+
+        acknowledgeEdit(
+            createMessage(1, {
+                userId: 'alex',
+                text: 'Changed',
+                editedAt: '2027-01-10T12:01:00Z',
+            })
+        );
+
+        await screen.findByText('edited');
+        expect(getComposer()).toHaveDisplayValue('Changed again');
+    });
+
+    it('stays open when a pending message is delivered', async () => {
+        const { phone } = await renderChat([
+            createMessage(1, { userId: 'alex' }),
+        ]);
+        await phone.setOnline(false);
+        await sendMessage('Pending');
+        await selectMenuAction('Message 1', 'Edit');
+        fireEvent.changeText(getComposer(), 'Changed');
+
+        await phone.setOnline(true);
+        await waitForLayout();
+
+        expect(screen.getByText('Editing message')).toBeOnTheScreen();
+        expect(getComposer()).toHaveDisplayValue('Changed');
+    });
+
     it('restores the draft on cancel', async () => {
         await startEdit();
         expect(getComposer()).toHaveDisplayValue('Message 1');
@@ -242,6 +318,7 @@ describe('editing', () => {
         const { server } = await startEdit();
 
         await pressButton('Save');
+        await waitForLayout();
 
         expect(server.getRequests('message:edit')).toEqual([]);
         expect(screen.queryByText('Editing message')).toBeNull();

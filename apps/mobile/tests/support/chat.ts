@@ -15,6 +15,9 @@ import { advanceTime, pressButton, renderApp } from '@/tests/support/renderApp';
 /** Long enough for a sheet to close. */
 const SETTLE_DELAY_MS = 600;
 
+/** The composer's wait for an autocorrection. */
+const SEND_DELAY_MS = 30;
+
 const LIST_LAYOUT = { x: 0, y: 0, width: 390, height: 2000 };
 const ROW_LAYOUT = { ...LIST_LAYOUT, height: 60 };
 
@@ -73,7 +76,8 @@ export function getComposer() {
 
 export async function sendMessage(text: string) {
     fireEvent.changeText(getComposer(), text);
-    await pressButton('Send');
+    fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+    await advanceTime(SEND_DELAY_MS);
     await waitForLayout();
 }
 
@@ -81,8 +85,12 @@ export function getBubble(text: string) {
     return screen.getByRole('button', { name: new RegExp(`: ${text}, `) });
 }
 
+export function openMenu(text: string) {
+    return userEvent.longPress(getBubble(text));
+}
+
 export async function selectMenuAction(text: string, actionName: string) {
-    await userEvent.longPress(getBubble(text));
+    await openMenu(text);
     await pressButton(actionName);
     await waitForLayout();
 }

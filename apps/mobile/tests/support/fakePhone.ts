@@ -2,6 +2,7 @@ import { act } from '@testing-library/react-native';
 import { EventEmitter } from 'node:events';
 
 import type { Adapters } from '@/platform/adapters';
+import { PhoneChatList } from '@/platform/chatList';
 import { createFakeNotifications } from '@/tests/support/fakeNotifications';
 import type { FakeServer } from '@/tests/support/fakeServer';
 import { createFakeShareSheet } from '@/tests/support/fakeShareSheet';
@@ -34,6 +35,7 @@ export function createFakePhone(server: FakeServer) {
     const adapters = {
         ShareReceiver,
         notifications: notifications.adapter,
+        ChatList: PhoneChatList,
         timePicker: { kind: 'dialog', open() {} } as Adapters['timePicker'],
         serverUrl: 'https://daymedal.example',
         sendHttpRequest: server.sendHttpRequest,
