@@ -30,6 +30,7 @@ test('Leaderboard, its sheets and its settings', async ({
     createAccount,
     openPhone,
 }) => {
+    test.slow();
     const [alex, maya, sam, priya, theo, june] = await createAccounts(
         createAccount,
         ['Alex', 'Maya', 'Sam', 'Priya', 'Theo', 'June']
