@@ -27,7 +27,7 @@ test('a member’s card shows the figures of their scores on the board', async (
         'Days played: 6',
         'Wins: 4',
         'Best streak: 3',
-        'Average: 3.4',
+        'Avg guesses: 3.4',
         'Medals: 4 gold, 1 silver, 0 bronze',
         'All square. Maya did better on 2 days, you on 2, with 1 tie.',
         'Scores: 2 of 6 on 1 day, 3 of 6 on 2 days, 4 of 6 on 1 day, 5 of 6 on 1 day, not solved on 1 day',
