@@ -4,7 +4,7 @@ import type { GameStatus, Home } from '@/api/types';
 import { getCurrentPuzzleDay } from '@/lib/dates';
 import { parseStoredScore } from '@/lib/scores';
 
-interface QueuedScore {
+export interface QueuedScore {
     gameId: GameId;
     rawText: string;
     createdAt: string;
