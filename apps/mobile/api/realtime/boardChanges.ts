@@ -1,6 +1,7 @@
 import type { UserEvents } from '@daymedal/domain';
 import type { QueryClient } from '@tanstack/react-query';
 
+import { refetchMessages } from '@/api/messageCache';
 import { queryKeys } from '@/api/queryKeys';
 import type { RealtimeClient } from '@/api/realtime/realtimeClient';
 
@@ -26,10 +27,9 @@ function invalidateBoard(
         queryKey: queryKeys.standings(boardId),
     });
     // An open chat merges ordinary activity from its own events.
-    void queryClient.invalidateQueries({
-        queryKey: queryKeys.messages(boardId),
-        refetchType: affectsHistory ? 'active' : 'none',
-    });
+    if (affectsHistory) {
+        void refetchMessages(queryClient, boardId);
+    }
 }
 
 function applyChanges(queryClient: QueryClient, changes: BoardChange[]): void {

@@ -26,10 +26,14 @@ import {
     createMessagePage,
 } from '@/tests/support/messages';
 import {
+    advanceTime,
     getCurrentRoute,
     pressButton,
     renderApp,
 } from '@/tests/support/renderApp';
+
+/** `board:changed` events are applied in batches. */
+const BOARD_CHANGE_DELAY_MS = 50;
 
 describe('states', () => {
     it('shows a skeleton while loading', async () => {
@@ -229,6 +233,20 @@ describe('hidden messages', () => {
 
         expect(await screen.findByText('Message 1')).toBeOnTheScreen();
         expect(screen.queryByText('No spoilers')).toBeNull();
+    });
+
+    it('reveals them when a score is posted during the first request', async () => {
+        const { server } = await renderChat([], { listMessages: NO_ANSWER });
+        server.answers.listMessages = createMessagePage([createMessage(1)]);
+
+        await server.emit('board:changed', {
+            boardId: BOARD_ID,
+            change: 'visibility',
+        });
+        await advanceTime(BOARD_CHANGE_DELAY_MS);
+        await waitForLayout();
+
+        expect(screen.getByText('Message 1')).toBeOnTheScreen();
     });
 
     it('hides a message when its author posts a score', async () => {

@@ -110,9 +110,12 @@ describe('mentions', () => {
             createMember('Sam Lee', { userId: 'first', iconId: 0 }),
             createMember('Sam Lee', { userId: 'second', iconId: 1 }),
         ];
-        const { server } = await renderChat([createMessage(1)], {
-            getLeaderboard: createLeaderboard({ members }),
-        });
+        const { server } = await renderChat(
+            [createMessage(1, { userId: 'alex' })],
+            {
+                getLeaderboard: createLeaderboard({ members }),
+            }
+        );
         fireEvent.changeText(getComposer(), '  Go @sam l');
 
         await pressButton('Mention Sam Lee, Cat');
