@@ -32,7 +32,12 @@ async function connectListener(
     for (const socket of namespace.sockets.values()) {
         socket.conn.close();
     }
-    return Object.assign(client, { release: () => void client.end() });
+    return Object.assign(client, {
+        // The adapter repeats the LISTEN above. If the connection is lost during
+        // that query, it reconnects twice and delivers every event twice.
+        query: () => Promise.resolve(),
+        release: () => void client.end(),
+    });
 }
 
 /** Carries events between the server processes that share a database. */
