@@ -32,6 +32,9 @@ CREATE TABLE sign_in_codes (
 CREATE TABLE blocks (
     user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     blocked_user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    -- The name that the blocker saw when blocking. It identifies the block once
+    -- the two users share no board, and the current profile is private again.
+    blocked_user_name text NOT NULL,
     PRIMARY KEY (user_id, blocked_user_id)
 );
 CREATE INDEX ON blocks (blocked_user_id);

@@ -48,3 +48,13 @@ CREATE TABLE reactions (
 CREATE UNIQUE INDEX ON reactions (score_id, board_id, user_id) WHERE score_id IS NOT NULL;
 CREATE UNIQUE INDEX ON reactions (message_id, user_id) WHERE message_id IS NOT NULL;
 CREATE INDEX ON reactions (user_id, board_id);
+
+-- A phone that missed the acknowledgement retries its send, possibly after the
+-- message was deleted. These ids cannot be inserted again.
+CREATE TABLE deleted_messages (
+    id uuid PRIMARY KEY,
+    board_id uuid NOT NULL,
+    user_id uuid NOT NULL,
+    FOREIGN KEY (board_id, user_id) REFERENCES memberships ON DELETE CASCADE
+);
+CREATE INDEX ON deleted_messages (board_id, user_id);
