@@ -16,7 +16,7 @@ type PersistedQuery = PersistedClient['clientState']['queries'][number];
  * Android cannot read an AsyncStorage value above 2 MB, and a UTF-16 code unit
  * takes at most 3 bytes.
  */
-export const MAX_CACHE_LENGTH = 650_000;
+const MAX_CACHE_LENGTH = 650_000;
 export const MAX_PAGE_COUNT = 4;
 /** Raise this when the shape of a cached response changes. */
 const CACHE_VERSION = '1';

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
+import { failOnConsole } from '@/tests/support/failOnConsole';
 import { resetMemory } from '@/tests/support/resetMemory';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -34,6 +35,7 @@ jest.mock('expo-crypto', () => ({
 }));
 
 setUpTests();
+failOnConsole();
 configure({ asyncUtilTimeout: 5000 });
 
 beforeEach(async () => {

@@ -12,7 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { type ColorName, radius, sizes, spacing, useTheme } from '@/theme';
 
-export const SMALL_BUTTON_HEIGHT = 36;
+const SMALL_BUTTON_HEIGHT = 36;
 
 const VARIANTS = {
     primary: { background: 'primary', foreground: 'onPrimary' },

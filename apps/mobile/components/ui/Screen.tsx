@@ -13,12 +13,12 @@ import { applyOpacity, createStyles, spacing, useTheme } from '@/theme';
 const FADE_HEIGHT = spacing.lg;
 
 /** Holds the main action above the safe area and the keyboard. */
-export function ScreenFooter({
+function ScreenFooter({
     children,
     onHeightChange,
 }: {
     children: ReactNode;
-    onHeightChange?: (height: number) => void;
+    onHeightChange: (height: number) => void;
 }): ReactNode {
     const styles = useStyles();
     const { colors } = useTheme();
@@ -27,7 +27,7 @@ export function ScreenFooter({
         <KeyboardStickyView
             offset={{ opened: paddingBottom - spacing.md }}
             onLayout={(event) =>
-                onHeightChange?.(event.nativeEvent.layout.height)
+                onHeightChange(event.nativeEvent.layout.height)
             }
             style={[styles.footer, { paddingBottom }]}
         >
