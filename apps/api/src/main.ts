@@ -1,6 +1,7 @@
 import { readConfig } from '@/config';
 import { createLogger } from '@/logger';
-import { createProductionServer, exitWithError } from '@/production';
+import { createProductionServer } from '@/production';
+import { exitWithError, shutDown } from '@/shutdown';
 
 async function startServer(): Promise<void> {
     const config = readConfig(process.env);
@@ -18,7 +19,7 @@ async function startServer(): Promise<void> {
     logger.info({ port }, 'Listening');
 
     logger.info({ signal: await stopSignal }, 'Draining');
-    await server.close();
+    await shutDown(server);
 }
 
 await startServer().catch(exitWithError);

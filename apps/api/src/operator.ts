@@ -7,7 +7,8 @@ import { removeMessage } from '@/features/messages/service';
 import { deleteAccount } from '@/features/users/deletionService';
 import { findUserId } from '@/features/users/queries';
 import { createLogger } from '@/logger';
-import { createProductionServer, exitWithError } from '@/production';
+import { createProductionServer } from '@/production';
+import { exitWithError, shutDown } from '@/shutdown';
 import { idSchema } from '@/validation';
 
 const USAGE =
@@ -61,7 +62,7 @@ async function runCommand([name = '', argument]: string[]): Promise<void> {
     try {
         console.log(await command(server.context, argument));
     } finally {
-        await server.close();
+        await shutDown(server);
     }
 }
 

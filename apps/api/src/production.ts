@@ -7,7 +7,7 @@ import { createSmtpMailer } from '@/mail/mailer';
 import { createRelayPushGateway } from '@/push/relayPushGateway';
 import { DEFAULT_RATE_LIMITS } from '@/rateLimits';
 import { createPostgresAdapter } from '@/realtime/postgresAdapter';
-import { createServer, type Server } from '@/server';
+import { createServer, type Server, type ServerOptions } from '@/server';
 
 const RELAY_TIMEOUT_MS = 10_000;
 /** A push to many members must not take the connections of requests. */
@@ -16,7 +16,12 @@ const PUSH_CONNECTION_COUNT = 2;
 /** Hands the real SMTP client, push relay and clock to `createServer`. */
 export async function createProductionServer(
     config: Config,
-    logger: Logger
+    logger: Logger,
+    {
+        clock = systemClock,
+        mailer = createSmtpMailer(config.smtpUrl, config.mailFrom),
+        rateLimits = DEFAULT_RATE_LIMITS,
+    }: Partial<Pick<ServerOptions, 'clock' | 'mailer' | 'rateLimits'>> = {}
 ): Promise<Server> {
     const { databaseUrl, pushRelayUrl, settings } = config;
     const pushDatabase = createDatabase(
@@ -27,12 +32,12 @@ export async function createProductionServer(
     const server = await createServer({
         databaseUrl,
         settings,
-        rateLimits: DEFAULT_RATE_LIMITS,
-        clock: systemClock,
+        rateLimits,
+        clock,
         logger,
-        mailer: createSmtpMailer(config.smtpUrl, config.mailFrom),
+        mailer,
         pushGateway: pushRelayUrl
-            ? createRelayPushGateway(pushDatabase, {
+            ? createRelayPushGateway(pushDatabase, clock, {
                   url: pushRelayUrl,
                   iosBundleId: settings.appleAppId?.replace(/^\w+\./, ''),
                   timeoutMs: RELAY_TIMEOUT_MS,
@@ -47,10 +52,4 @@ export async function createProductionServer(
             await pushDatabase.pool.end();
         },
     };
-}
-
-/** Prints one line instead of a stack trace. */
-export function exitWithError(error: unknown): never {
-    console.error(error instanceof Error ? error.message : error);
-    process.exit(1);
 }

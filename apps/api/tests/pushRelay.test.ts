@@ -18,11 +18,15 @@ let relay: Awaited<ReturnType<typeof startGorushMock>>;
 let gateway: PushGateway;
 
 function createGateway(timeoutMs: number) {
-    return createRelayPushGateway(server.context.database, {
-        url: relay.url,
-        iosBundleId: 'example.daymedal',
-        timeoutMs,
-    });
+    return createRelayPushGateway(
+        server.context.database,
+        server.context.clock,
+        {
+            url: relay.url,
+            iosBundleId: 'example.daymedal',
+            timeoutMs,
+        }
+    );
 }
 
 beforeEach(async () => {
@@ -119,6 +123,19 @@ describe('a device token', () => {
         const user = await server.createUser();
         await registerToken(user);
         await user.api.delete('/auth/session').expect(204);
+
+        await gateway.send(user.id, PAYLOAD);
+
+        expect(getPostedTokens()).toEqual([]);
+    });
+
+    it('receives no push once its session has expired', async () => {
+        const user = await server.createUser();
+        await registerToken(user);
+        await server.context.database.query(
+            'UPDATE sessions SET expires_at = $2 WHERE user_id = $1',
+            [user.id, server.context.clock.getNow()]
+        );
 
         await gateway.send(user.id, PAYLOAD);
 

@@ -21,13 +21,14 @@ export async function upsertPushToken(
 
 export function listDevices(
     database: Queryable,
-    userId: string
+    userId: string,
+    now: Date
 ): Promise<Device[]> {
     return database.query(
         `SELECT token, platform
         FROM push_tokens JOIN sessions ON sessions.id = push_tokens.session_id
-        WHERE sessions.user_id = $1`,
-        [userId]
+        WHERE sessions.user_id = $1 AND sessions.expires_at > $2`,
+        [userId, now]
     );
 }
 

@@ -1,3 +1,4 @@
+import type { Clock } from '@/context';
 import type { Queryable } from '@/database/database';
 import { postToRelay, type RelayOptions } from '@/push/gorush';
 import type { PushGateway, PushPayload } from '@/push/pushGateway';
@@ -10,6 +11,7 @@ import {
 
 export function createRelayPushGateway(
     database: Queryable,
+    clock: Clock,
     relay: RelayOptions
 ): PushGateway {
     /** Resolves to whether the relay accepted the push. */
@@ -27,7 +29,7 @@ export function createRelayPushGateway(
     return {
         register: (token) => upsertPushToken(database, token),
         async send(userId, payload) {
-            const devices = await listDevices(database, userId);
+            const devices = await listDevices(database, userId, clock.getNow());
             const results = await Promise.allSettled(
                 devices.map((device) => sendToDevice(device, payload))
             );

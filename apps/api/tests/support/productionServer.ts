@@ -78,10 +78,10 @@ export function setUpProductionServer() {
         await Promise.all(stopFunctions.splice(0).map((stop) => stop()));
     }
 
-    async function startProcess() {
+    async function startProcess(overrides = {}) {
         const child = spawn(process.execPath, ['dist/main.js'], {
             cwd: directory,
-            env: environment,
+            env: { ...environment, ...overrides },
             stdio: ['ignore', 'pipe', 'inherit'],
         });
         const exit = once(child, 'exit');
