@@ -101,7 +101,11 @@ export function ChatScreen({
                         isSavingEdit={editMessage.isPending}
                         onSend={(draft) => {
                             queueMessage(boardId, draft);
-                            void listRef.current?.scrollToEnd();
+                            // An animated scroll that overlaps the new row's
+                            // layout can end short of it.
+                            void listRef.current?.scrollToEnd({
+                                animated: false,
+                            });
                         }}
                         onSaveEdit={(id, draft) =>
                             editMessage.mutate({ id, ...draft })
