@@ -147,11 +147,6 @@ export function RootNavigator(): ReactNode {
                                     component={LicensesScreen}
                                     options={{ title: 'Licenses' }}
                                 />
-                                <Stack.Screen
-                                    name="DeleteAccount"
-                                    component={DeleteAccountScreen}
-                                    options={{ title: 'Delete account' }}
-                                />
                             </Stack.Group>
                             <Stack.Group screenOptions={getModalOptions}>
                                 <Stack.Screen
@@ -179,6 +174,15 @@ export function RootNavigator(): ReactNode {
                                 />
                             </Stack.Group>
                         </>
+                    )}
+                    {status !== 'signedOut' && (
+                        <Stack.Screen
+                            name="DeleteAccount"
+                            // Closes it when Setup ends on another phone.
+                            navigationKey={status}
+                            component={DeleteAccountScreen}
+                            options={{ title: 'Delete account' }}
+                        />
                     )}
                 </Stack.Navigator>
                 <AppListeners />

@@ -53,6 +53,12 @@ export function SetupNameScreen({
                     size="small"
                     onPress={session.signOut}
                 />
+                <Button
+                    label="Delete account"
+                    variant="plain"
+                    size="small"
+                    onPress={() => navigation.navigate('DeleteAccount')}
+                />
             </View>
         </Screen>
     );

@@ -91,6 +91,17 @@ describe('the name step', () => {
         expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Alex');
     });
 
+    it('lets the account be deleted', async () => {
+        const { server } = await renderSetup(NEW_USER, { deleteMe: undefined });
+
+        await pressButton('Delete account');
+        await fillField('Type DELETE to confirm', 'DELETE');
+        await pressButton('Delete my account');
+
+        expect(await screen.findByLabelText('Email address')).toBeOnTheScreen();
+        expect(server.getRequests('deleteMe')).toHaveLength(1);
+    });
+
     it('lets a wrong account sign out', async () => {
         const { server } = await renderSetup();
 
