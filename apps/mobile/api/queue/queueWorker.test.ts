@@ -189,6 +189,15 @@ describe('startQueueWorker', () => {
         expect(getStates()).toEqual([]);
     });
 
+    it('drops a message that was delivered and then deleted', async () => {
+        await startWorker(
+            [createMessage('m1')],
+            rejectWith(new ApiError(404, 'messageNotFound', 'Not found.'))
+        );
+
+        expect(getStates()).toEqual([]);
+    });
+
     it('ignores a response that arrives after stop', async () => {
         const { getOutcomes, getSentIds } = await startWorker(
             [createScore('s1'), createScore('s2')],

@@ -87,7 +87,10 @@ export function startQueueWorker({
             await sendMessage(post);
             return { kind: 'delivered' };
         } catch (error) {
-            return convertErrorToOutcome(error);
+            // A retry gets this for a message that was stored, then deleted.
+            return hasErrorCode(error, 'messageNotFound')
+                ? { kind: 'delivered' }
+                : convertErrorToOutcome(error);
         }
     }
 
