@@ -11,6 +11,7 @@ import { useServices } from '@/api/services';
 import type { Home, Leaderboard } from '@/api/types';
 import { useRollover } from '@/hooks/useRollover';
 import { getCurrentPuzzleDay } from '@/lib/dates';
+import { getServerTime } from '@/stores/clockStore';
 
 export interface DaySelection {
     /** Any loaded day, for the fields that all days share. */
@@ -38,7 +39,7 @@ function isTodayOnHome(
         ?.games.find((game) => game.gameId === gameId);
     return (
         status !== undefined &&
-        getCurrentPuzzleDay(status, new Date()) === puzzleDay
+        getCurrentPuzzleDay(status, getServerTime()) === puzzleDay
     );
 }
 

@@ -10,6 +10,7 @@ import {
     openAboveHome,
     type RouteParams,
 } from '@/navigation/routes';
+import { getServerTime } from '@/stores/clockStore';
 import { recordTap } from '@/stores/notificationStores';
 import { setOpenedGame } from '@/stores/openedGameStore';
 
@@ -28,7 +29,7 @@ function getToday(
         board &&
         getCurrentPuzzleDay(
             { ...board, puzzleDay: board.currentPuzzleDay },
-            new Date()
+            getServerTime()
         )
     );
 }

@@ -6,6 +6,7 @@ import {
 } from '@testing-library/react-native';
 
 import * as gameTileModule from '@/components/games/GameTile';
+import { navigationRef } from '@/navigation/routes';
 import { addPendingPosts } from '@/stores/pendingPostsStore';
 import {
     createRefusal,
@@ -196,6 +197,22 @@ describe('a phone whose clock is wrong', () => {
 
         expect(screen.getByText('Sunday, January 10')).toBeOnTheScreen();
         expect(screen.queryByText('Not played today')).toBeNull();
+    });
+
+    it('opens tomorrow’s leaderboard, not today’s, when it is a day ahead', async () => {
+        const { server } = await renderWithClockError(DAY_MS);
+
+        await act(async () =>
+            navigationRef.navigate('Leaderboard', {
+                boardId: BOARD_ID,
+                puzzleDay: 2032,
+            })
+        );
+        await advanceTime(100);
+
+        expect(server.getRequests('getLeaderboard')[0].params.puzzleDay).toBe(
+            2032
+        );
     });
 
     it('does not refetch each minute when it is a day ahead', async () => {

@@ -175,6 +175,7 @@ describe('the device token', () => {
 });
 
 describe('a push in the foreground', () => {
+    const DAY_MS = 24 * 60 * 60 * 1000;
     const OTHER_CHAT = { ...CHAT, boardId: 'board-work' };
 
     it.each([
@@ -198,6 +199,19 @@ describe('a push in the foreground', () => {
             );
         }
     );
+
+    it('is not displayed for today’s leaderboard on a phone that is a day ahead', async () => {
+        jest.setSystemTime(Date.now() + DAY_MS);
+        const { phone, server, restartApp } = await renderApp({ answers });
+        server.state.clockOffsetMs = -DAY_MS;
+        await restartApp();
+        await pressButton(/^Family/);
+        await advanceTime(100);
+
+        phone.notifications.receiveInForeground(SCORE);
+
+        expect(phone.notifications.state.displayedTargets).toEqual([]);
+    });
 });
 
 describe('a tap', () => {
