@@ -57,7 +57,7 @@ test('Chat before playing', async ({ createAccount, openPhone }) => {
 
     await phone.expectText('No spoilers');
     await phone.capture('chat-hidden');
-    await phone.pressButton('2 hidden messages');
+    await phone.pressButton(/^2 hidden messages/);
     await phone.expectText('Keep hidden');
     await phone.capture('chat-hidden-day-sheet');
 });

@@ -1,6 +1,7 @@
 import type { BoardEvents, Message } from '@daymedal/domain';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 
+import { applyCacheUpdate } from '@/api/applyCacheUpdate';
 import { MAX_PAGE_COUNT } from '@/api/cachePersistence';
 import { queryKeys } from '@/api/queryKeys';
 import type { MessagePage } from '@/api/types';
@@ -11,29 +12,19 @@ export type MessageHistory = InfiniteData<MessagePage, string | undefined>;
 /** Keeps a late `message:new` from restoring a deleted message. */
 const deletedIdsByClient = new WeakMap<QueryClient, Set<string>>();
 
-/**
- * `update` must be idempotent: a fetch in flight may have been answered before
- * the change, so `update` is applied again to that fetch's result.
- */
+/** `update` must be idempotent, as `applyCacheUpdate` requires. */
 function updateHistory(
     queryClient: QueryClient,
     boardId: string,
     update: (pages: MessagePage[]) => MessagePage[]
 ): void {
     const queryKey = queryKeys.messages(boardId);
-    function applyUpdate(): void {
+    applyCacheUpdate(queryClient, queryKey, () =>
         queryClient.setQueryData<MessageHistory>(
             queryKey,
             (history) => history && { ...history, pages: update(history.pages) }
-        );
-    }
-
-    applyUpdate();
-    const query = queryClient.getQueryCache().find({ queryKey });
-    if (query && query.state.fetchStatus !== 'idle') {
-        // A failed or canceled fetch writes nothing.
-        query.promise?.then(applyUpdate, () => {});
-    }
+        )
+    );
 }
 
 function mapMessages(

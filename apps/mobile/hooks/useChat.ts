@@ -105,7 +105,7 @@ export function useChat(boardId: string): Chat {
     const hasPlayedToday =
         board?.hasPlayedToday && board.currentPuzzleDay === currentPuzzleDay;
     const spoilers = messages.filter(
-        ({ isHidden, puzzleDay }) => isHidden && puzzleDay >= currentPuzzleDay
+        ({ isHidden, puzzleDay }) => isHidden && puzzleDay === currentPuzzleDay
     );
 
     return {
@@ -115,6 +115,7 @@ export function useChat(boardId: string): Chat {
                   messages,
                   members: board.members,
                   userId: user.id,
+                  gameId: board.gameId,
                   currentPuzzleDay,
                   hasOlderMessages: messagesQuery.hasNextPage,
                   now,

@@ -10,6 +10,7 @@ function buildItems(messages: ChatMessage[], hasOlderMessages = false) {
         messages,
         members: [createMember('Alex'), createMember('Maya')],
         userId: 'alex',
+        gameId: 'wordle',
         currentPuzzleDay: TODAY,
         hasOlderMessages,
         now: new Date('2027-01-10T12:00:00'),

@@ -1,4 +1,4 @@
-import type { Message } from '@daymedal/domain';
+import { type GameId, getPuzzleDate, type Message } from '@daymedal/domain';
 import dayjs from 'dayjs';
 
 import type { Member } from '@/api/types';
@@ -20,12 +20,15 @@ export interface MessageItem {
     isOwn: boolean;
     isClusterStart: boolean;
     isClusterEnd: boolean;
+    /** Set for a day ahead of the viewer's, which today's score does not reveal. */
+    puzzleLabel?: string;
 }
 
 export interface HiddenDayItem {
     type: 'hiddenDay';
     key: string;
     puzzleDay: number;
+    puzzleLabel: string;
     messageCount: number;
 }
 
@@ -41,9 +44,15 @@ export interface ChatItemsInput {
     messages: ChatMessage[];
     members: Member[];
     userId: string;
+    gameId: GameId;
     currentPuzzleDay: number;
     hasOlderMessages: boolean;
     now: Date;
+}
+
+/** Across time zones, the puzzle's weekday can differ from the divider's. */
+function formatPuzzleLabel(gameId: GameId, puzzleDay: number): string {
+    return `${dayjs(getPuzzleDate(gameId, puzzleDay)).format('dddd')}’s puzzle`;
 }
 
 function continuesCluster(previous: ChatMessage, next: ChatMessage): boolean {
@@ -74,6 +83,7 @@ export function buildChatItems({
     messages,
     members,
     userId,
+    gameId,
     currentPuzzleDay,
     hasOlderMessages,
     now,
@@ -117,6 +127,10 @@ export function buildChatItems({
             isOwn: message.userId === userId,
             isClusterStart: !isContinued,
             isClusterEnd: true,
+            puzzleLabel:
+                message.puzzleDay > currentPuzzleDay
+                    ? formatPuzzleLabel(gameId, message.puzzleDay)
+                    : undefined,
         });
     }
 
@@ -133,6 +147,7 @@ export function buildChatItems({
                 type: 'hiddenDay',
                 key: `hidden-${puzzleDay}`,
                 puzzleDay,
+                puzzleLabel: formatPuzzleLabel(gameId, puzzleDay),
                 messageCount: group.length,
             });
         }

@@ -2,7 +2,7 @@ import type { ReactionInput } from '@daymedal/domain';
 import { useMutation } from '@tanstack/react-query';
 
 import { getErrorMessage, hasErrorCode } from '@/api/errors';
-import { setCachedReaction } from '@/api/reactionCache';
+import { setCachedReaction, setPendingReaction } from '@/api/reactionCache';
 import { useServices } from '@/api/services';
 import type { Reaction } from '@/api/types';
 import { createWriteTracker, type WriteSeries } from '@/api/writeSeries';
@@ -21,6 +21,7 @@ interface ReactionChange {
     /** Undefined removes the reaction. */
     reaction: Reaction | undefined;
     series: WriteSeries<Reaction | undefined>;
+    unsubscribe: () => void;
 }
 
 const beginWrite = createWriteTracker<Reaction | undefined>();
@@ -29,7 +30,7 @@ const beginWrite = createWriteTracker<Reaction | undefined>();
 export function useToggleReaction(
     boardId: string
 ): (toggle: ReactionToggle) => void {
-    const { api, queryClient } = useServices();
+    const { api, queryClient, realtime } = useServices();
     const userId = useUserStore((state) => state.user?.id);
 
     const { mutate } = useMutation({
@@ -39,7 +40,11 @@ export function useToggleReaction(
             if (reaction) {
                 const { targetType, targetId, emoji } = reaction;
                 const input = { boardId, targetType, targetId, emoji };
-                series.savedValue = (await api.setReaction(null, input)).data;
+                // Over the socket, it stays in order with the chat's other writes.
+                series.savedValue =
+                    targetType === 'message'
+                        ? await realtime.request('reaction:add', input)
+                        : (await api.setReaction(null, input)).data;
             } else if (series.savedValue) {
                 await api
                     .deleteReaction({ id: series.savedValue.id })
@@ -51,7 +56,8 @@ export function useToggleReaction(
             showErrorToast('Couldn’t save your reaction.', {
                 description: getErrorMessage(error),
             }),
-        onSettled(_result, _error, { key, series }) {
+        onSettled(_result, _error, { key, series, unsubscribe }) {
+            unsubscribe();
             if (series.endWrite()) {
                 setCachedReaction(queryClient, key, series.savedValue);
             }
@@ -81,8 +87,8 @@ export function useToggleReaction(
         );
 
         playHaptic('impact');
-        setCachedReaction(queryClient, key, reaction);
-        mutate({ key, reaction, series });
+        const unsubscribe = setPendingReaction(queryClient, key, reaction);
+        mutate({ key, reaction, series, unsubscribe });
     };
 }
 

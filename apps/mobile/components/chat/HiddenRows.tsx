@@ -12,7 +12,7 @@ import { formatCount } from '@/lib/text';
 import { sizes, spacing } from '@/theme';
 
 export function HiddenBubble({ item }: { item: MessageItem }): ReactNode {
-    const { message, author, isClusterEnd } = item;
+    const { message, author, isClusterEnd, puzzleLabel } = item;
     const bubbleStyles = useBubbleStyles();
     const { peekDay } = useChatActions();
     return (
@@ -25,14 +25,20 @@ export function HiddenBubble({ item }: { item: MessageItem }): ReactNode {
             ]}
         >
             <Icon name="eye-off-outline" size={18} color="secondaryText" />
-            <Text
-                variant="callout"
-                color="secondaryText"
-                aria-label={`${author.name}: Hidden until you play, ${formatTime(message.createdAt)}`}
-                style={styles.label}
-            >
-                Hidden until you play
-            </Text>
+            <View style={styles.label}>
+                <Text
+                    variant="callout"
+                    color="secondaryText"
+                    aria-label={`${author.name}: Hidden until you play, ${formatTime(message.createdAt)}`}
+                >
+                    Hidden until you play
+                </Text>
+                {puzzleLabel && (
+                    <Text variant="caption" color="secondaryText">
+                        {puzzleLabel}
+                    </Text>
+                )}
+            </View>
             <Touchable
                 onPress={() => peekDay(message.puzzleDay)}
                 style={styles.peek}
@@ -53,18 +59,19 @@ export function HiddenDayRow({ item }: { item: HiddenDayItem }): ReactNode {
     return (
         <View style={styles.dayRow}>
             <Touchable
-                aria-label={label}
+                aria-label={`${label}, ${item.puzzleLabel}`}
                 onPress={() => openHiddenDay(item)}
                 style={[bubbleStyles.bubble, bubbleStyles.hidden, styles.day]}
             >
                 <Icon name="eye-off-outline" size={18} color="secondaryText" />
-                <Text
-                    variant="callout"
-                    color="secondaryText"
-                    style={styles.label}
-                >
-                    {label}
-                </Text>
+                <View style={styles.label}>
+                    <Text variant="callout" color="secondaryText">
+                        {label}
+                    </Text>
+                    <Text variant="caption" color="secondaryText">
+                        {item.puzzleLabel}
+                    </Text>
+                </View>
                 <Icon name="chevron-right" size={18} color="secondaryText" />
             </Touchable>
         </View>
@@ -78,7 +85,7 @@ const styles = StyleSheet.create({
         paddingRight: 0,
         gap: spacing.xs + 2,
     },
-    label: { flexShrink: 1 },
+    label: { flexShrink: 1, paddingVertical: spacing.xs },
     peek: {
         minHeight: sizes.touchTarget,
         justifyContent: 'center',
@@ -89,5 +96,5 @@ const styles = StyleSheet.create({
         paddingTop: spacing.sm,
         paddingHorizontal: spacing.lg,
     },
-    day: { minHeight: sizes.touchTarget },
+    day: { minHeight: sizes.touchTarget, paddingVertical: 0 },
 });

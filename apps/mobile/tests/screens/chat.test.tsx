@@ -221,6 +221,28 @@ describe('hidden messages', () => {
         expect(screen.queryByText('No spoilers')).toBeNull();
     });
 
+    it('leaves tomorrow’s messages out of the card’s count', async () => {
+        await renderChat([
+            createHiddenMessage(1),
+            createHiddenMessage(2, { puzzleDay: TODAY + 1 }),
+        ]);
+
+        expect(
+            screen.getByText('Post a score to see 1 message')
+        ).toBeOnTheScreen();
+    });
+
+    it('names the puzzle of tomorrow’s messages only', async () => {
+        await renderChat([
+            createHiddenMessage(1),
+            createHiddenMessage(2, { puzzleDay: TODAY + 1 }),
+        ]);
+
+        expect(screen.getByText(/’s puzzle$/)).toHaveTextContent(
+            'Monday’s puzzle'
+        );
+    });
+
     it('reveals them when a score is posted', async () => {
         const messages = [createHiddenMessage(1)];
         const { server } = await renderChat(messages);
@@ -278,7 +300,7 @@ describe('hidden messages', () => {
             )
         );
 
-        await pressButton('2 hidden messages');
+        await pressButton('2 hidden messages, Saturday’s puzzle');
         expect(screen.getByText('Saturday, Jan 9')).toBeOnTheScreen();
         await pressButton('Peek');
         await waitForLayout();
@@ -327,13 +349,25 @@ describe('menu', () => {
     });
 
     it('shows a reaction before the server answers', async () => {
-        await renderChat([createMessage(1)], { setReaction: NO_ANSWER });
+        await renderChat([createMessage(1)], { 'reaction:add': NO_ANSWER });
 
         await selectMenuAction('Message 1', 'React with 🔥');
 
         expect(
             screen.getByLabelText('🔥, 1 reaction, including yours')
         ).toBeOnTheScreen();
+    });
+
+    it('sends a reaction as reaction:add', async () => {
+        const { server } = await renderChat([createMessage(1)], {
+            'reaction:add': NO_ANSWER,
+        });
+
+        await selectMenuAction('Message 1', 'React with 🔥');
+
+        expect(server.getRequests('reaction:add')).toMatchObject([
+            { body: { targetId: 'message-1', emoji: '🔥' } },
+        ]);
     });
 
     it('closes when its message is deleted', async () => {

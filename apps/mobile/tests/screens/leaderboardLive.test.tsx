@@ -113,6 +113,34 @@ describe('reactions', () => {
         ]);
     });
 
+    it('keeps an unsaved reaction through a refetch', async () => {
+        const { server } = await openLeaderboard(undefined, {
+            setReaction: NO_ANSWER,
+        });
+        await userEvent.longPress(getButton(MAYA_ROW));
+        await pressSheetButton('React with 👏');
+
+        await publishLeaderboard(server, WITH_NEW_SCORE);
+
+        expect(getButton(/^3rd, Sam/)).toBeOnTheScreen();
+        expect(getButton(MAYA_ROW)).toHaveTextContent(/👏 1/);
+    });
+
+    it('keeps a saved reaction over a response that predates it', async () => {
+        const { server } = await openLeaderboard(undefined, {
+            setReaction: createScoreReaction('alex', '👏'),
+        });
+        const answer = createDeferredAnswer();
+        await publishLeaderboard(server, answer.promise);
+        await userEvent.longPress(getButton(MAYA_ROW));
+        await pressSheetButton('React with 👏');
+
+        await answer.resolve(WITH_NEW_SCORE);
+
+        expect(getButton(/^3rd, Sam/)).toBeOnTheScreen();
+        expect(getButton(MAYA_ROW)).toHaveTextContent(/👏 1/);
+    });
+
     it('restores the saved reaction when two replacements fail', async () => {
         const answer = createDeferredAnswer();
         await openLeaderboard(WITH_OWN_REACTION, {

@@ -62,7 +62,7 @@ export async function openLeaderboard(
 /** Announces a change, after which the server answers with `leaderboard`. */
 export async function publishLeaderboard(
     server: FakeServer,
-    leaderboard: Leaderboard
+    leaderboard: Answers['getLeaderboard']
 ) {
     server.answers.getLeaderboard = leaderboard;
     await server.emit('board:changed', {
