@@ -85,7 +85,6 @@ export function HomeScreen(): ReactNode {
                 />
             )}
             {isEmpty && <EmptyHome onCreate={openNewBoard} onJoin={openJoin} />}
-            {home && passkeyOffer && <PasskeyOfferCard {...passkeyOffer} />}
             {home && !isEmpty && (
                 <>
                     <UnplayedGames
@@ -102,6 +101,7 @@ export function HomeScreen(): ReactNode {
                     />
                 </>
             )}
+            {home && passkeyOffer && <PasskeyOfferCard {...passkeyOffer} />}
             {menuBoard && (
                 <BoardActionSheets
                     menuSheet={menuSheet}

@@ -16,7 +16,7 @@ export function InvitePrompt({
             <Heading
                 variant="title"
                 title="It’s just you so far"
-                description="A medal needs somebody to beat."
+                description="Gold is sweeter with somebody to beat."
             />
             <Button
                 label="Invite friends"

@@ -96,7 +96,7 @@ export function UnreadableText({
             title={
                 isShared
                     ? 'Couldn’t read a score from that share.'
-                    : 'Couldn’t read a score from the clipboard.'
+                    : "Couldn't read a score from the clipboard."
             }
             description={
                 isShared

@@ -6,6 +6,7 @@ import { getAuthorizationHeader } from '@/api/client';
 import { useServices } from '@/api/services';
 import type { Member } from '@/api/types';
 import { PROFILE_ICONS } from '@/assets/profileIcons';
+import { Icon } from '@/components/ui/Icon';
 import { useTokenStore } from '@/stores/sessionStore';
 import { radius } from '@/theme';
 
@@ -29,11 +30,27 @@ function Photo({ photoUrl }: { photoUrl: string }): ReactNode {
     return <Image source={source} style={StyleSheet.absoluteFill} />;
 }
 
+function ProfileIcon({
+    iconId,
+    size,
+}: {
+    iconId: number | null;
+    size: number;
+}): ReactNode {
+    // The server withholds the profile of a blocked user who shares no board.
+    if (iconId === null) {
+        return <Icon name="account" size={size} color="onMedal" />;
+    }
+    return (
+        <Image
+            source={PROFILE_ICONS[iconId]?.image}
+            style={{ width: size, height: size }}
+        />
+    );
+}
+
 /** Decorative: the member's name is always beside it or on its control. */
 export function Avatar({ profile, size }: AvatarProps): ReactNode {
-    const icon =
-        profile.iconId === null ? undefined : PROFILE_ICONS[profile.iconId];
-    const iconSize = size * ICON_SCALE;
     return (
         <View
             aria-hidden
@@ -49,10 +66,7 @@ export function Avatar({ profile, size }: AvatarProps): ReactNode {
             {profile.photoUrl ? (
                 <Photo photoUrl={profile.photoUrl} />
             ) : (
-                <Image
-                    source={icon?.image}
-                    style={{ width: iconSize, height: iconSize }}
-                />
+                <ProfileIcon iconId={profile.iconId} size={size * ICON_SCALE} />
             )}
         </View>
     );

@@ -177,6 +177,18 @@ describe('Blocked members', () => {
         expect(screen.getByText('Nobody is blocked')).toBeVisible();
     });
 
+    it('draws a silhouette for a user whose profile is withheld', async () => {
+        await renderList({
+            listBlockedUsers: {
+                users: [{ ...createMember('Maya'), iconId: null }],
+            },
+        });
+
+        expect(
+            screen.UNSAFE_queryAllByProps({ name: 'account', color: 'onMedal' })
+        ).toHaveLength(1);
+    });
+
     it('removes only the unblocked member', async () => {
         await renderList(createBlockAnswers('Maya', 'Sam'));
 

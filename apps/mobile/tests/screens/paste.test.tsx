@@ -30,7 +30,7 @@ import {
 
 const POST_LABEL = 'Post to 1 leaderboard';
 const REFUSAL = createRefusal(422, 'scoreIdInUse', 'That score was refused.');
-const UNREADABLE_TITLE = 'Couldn’t read a score from the clipboard.';
+const UNREADABLE_TITLE = "Couldn't read a score from the clipboard.";
 
 async function pasteText(text: string, answers?: Answers) {
     const app = await renderApp({

@@ -271,6 +271,18 @@ describe('signing in with a passkey', () => {
 });
 
 describe('the passkey offer', () => {
+    it('leaves the top of Home to the unplayed games', async () => {
+        await renderSignIn();
+        await signInWithCode();
+        await screen.findByText(OFFER_TITLE);
+
+        expect(
+            screen.getAllByText(
+                new RegExp(`Not played today|${OFFER_TITLE}`)
+            )[0]
+        ).toHaveTextContent('Not played today');
+    });
+
     it('stays dismissed after a restart', async () => {
         const { restartApp } = await renderSignIn();
         await signInWithCode();
