@@ -87,7 +87,7 @@ export async function openPhone(
                 : appUrl
         );
         await page.waitForFunction('window.navigationRef?.isReady()', null, {
-            timeout: 90_000,
+            timeout: 60_000,
         });
     }
 
