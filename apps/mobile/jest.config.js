@@ -24,4 +24,5 @@ const projects = ['ios', 'android'].map((platform) => ({
     ],
 }));
 
-module.exports = { projects, testTimeout: 60_000 };
+// The default leaves a core idle, which halves the speed on two cores.
+module.exports = { projects, maxWorkers: '100%', testTimeout: 120_000 };

@@ -34,6 +34,9 @@ jest.mock('expo-crypto', () => ({
     randomUUID: require('node:crypto').randomUUID,
 }));
 
+// React captures a stack per element, and Jest's default depth is 100.
+Error.stackTraceLimit = 10;
+
 setUpTests();
 failOnConsole();
 configure({ asyncUtilTimeout: 5000 });
