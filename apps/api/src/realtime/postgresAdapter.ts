@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 import type { Namespace, ServerOptions } from 'socket.io';
 
 import { CONNECTION_TIMEOUT_MS } from '@/database/database';
+import { createPipelinedQuery } from '@/database/pipeline';
 
 const CHANNEL_PREFIX = 'socket.io';
 /** The default of 8,000 bytes is one more than NOTIFY accepts. */
@@ -59,13 +60,12 @@ export function createPostgresAdapter(
 
     // One connection publishes in order. It is never ended, because requests
     // that drain during shutdown still publish.
-    const pool = new pg.Pool({ ...config, max: 1, allowExitOnIdle: true });
-    pool.on('error', logError);
+    const query = createPipelinedQuery(config, logError);
 
     // Socket.IO calls this with `new`, which an arrow function does not allow.
     return function createNamespaceAdapter(namespace: Namespace) {
         const connections = {
-            query: pool.query.bind(pool),
+            query,
             connect: () => connectListener(config, namespace, logger),
         };
         return createAdapter(connections as pg.Pool, {

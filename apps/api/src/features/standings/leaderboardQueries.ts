@@ -30,7 +30,7 @@ export interface Win {
 
 export interface DayStandings {
     ranking: Omit<RankingEntry, 'streak'>[];
-    /** The wins of the day and the day before, each with its streak. */
+    /** The day's wins, and the previous day's of members yet to play. */
     streaks: (Win & { streak: number })[];
     weekWins: Win[];
     reactions: Reaction[];
@@ -117,7 +117,10 @@ const SELECT_STREAKS = `SELECT last_win.puzzle_day AS "puzzleDay",
             LIMIT 1
         ) AS streak
     FROM wins AS last_win
-    WHERE last_win.board_id = $1 AND last_win.puzzle_day BETWEEN $3 - 1 AND $3`;
+    WHERE last_win.board_id = $1 AND last_win.puzzle_day BETWEEN $3 - 1 AND $3
+        AND (last_win.puzzle_day = $3 OR last_win.user_id <> ALL(ARRAY(
+            SELECT user_id FROM board_scores WHERE board_id = $1 AND puzzle_day = $3
+        )))`;
 
 const SELECT_WEEK_WINS = `SELECT puzzle_day AS "puzzleDay", user_id AS "userId"
     FROM wins

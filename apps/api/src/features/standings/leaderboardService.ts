@@ -16,40 +16,29 @@ import { getCurrentPuzzle } from '@/timeZones';
 const DAYS_PER_WEEK = 7;
 const LOWEST_PODIUM_RANK = 3;
 
-function addStreaks(
-    { ranking, streaks }: DayStandings,
-    puzzleDay: number
-): Leaderboard['ranking'] {
-    const streaksByUserId = new Map(
-        streaks
-            .filter((win) => win.puzzleDay === puzzleDay)
-            .map((win) => [win.userId, win.streak])
-    );
-    return ranking.map((entry) => ({
-        ...entry,
-        streak: streaksByUserId.get(entry.userId) ?? 0,
-    }));
-}
-
-/** A member without a score for the day can only have won the day before. */
-function listPendingStreaks({
+function addStreaks({
     ranking,
     streaks,
-}: DayStandings): Leaderboard['pendingStreaks'] {
-    return streaks.filter(
-        (win) => !ranking.some((entry) => entry.userId === win.userId)
+}: DayStandings): Leaderboard['ranking'] {
+    const streaksByUserId = new Map(
+        streaks.map((win) => [win.userId, win.streak])
     );
+    return ranking.map((entry) => ({
+        streak: streaksByUserId.get(entry.userId) ?? 0,
+        ...entry,
+    }));
 }
 
 function buildWeeklyPodium(
     weekWins: Win[],
     members: Leaderboard['members']
 ): Leaderboard['weeklyPodium'] {
+    const winCounts = new Map<string, number>();
+    for (const { userId } of weekWins) {
+        winCounts.set(userId, (winCounts.get(userId) ?? 0) + 1);
+    }
     const winners = members
-        .map(({ userId }) => ({
-            userId,
-            winCount: weekWins.filter((win) => win.userId === userId).length,
-        }))
+        .map(({ userId }) => ({ userId, winCount: winCounts.get(userId) ?? 0 }))
         .filter((member) => member.winCount > 0);
     return rankWinCounts(winners).filter(
         (winner) => winner.rank <= LOWEST_PODIUM_RANK
@@ -95,7 +84,6 @@ export async function getLeaderboard(
     });
 
     return {
-        ...board,
         inviteUrl: getInviteUrl(context.settings, board.code),
         memberCount: board.members.length,
         puzzleDay,
@@ -110,12 +98,16 @@ export async function getLeaderboard(
             currentPuzzleDay
         ),
         hasPlayedToday: standings.hasPlayedToday,
-        ranking: addStreaks(standings, puzzleDay),
+        ranking: addStreaks(standings),
         reactions: standings.reactions,
         // On a past day, a missing score has ended the streak.
         pendingStreaks:
-            puzzleDay >= currentPuzzleDay ? listPendingStreaks(standings) : [],
+            puzzleDay >= currentPuzzleDay
+                ? standings.streaks.filter((win) => win.puzzleDay < puzzleDay)
+                : [],
         weeklyPodium: buildWeeklyPodium(standings.weekWins, board.members),
         weekWinners: listWeekWinners(standings.weekWins, weekStartDay),
+        // Last, because V8 adds each property after a spread on a slow path.
+        ...board,
     };
 }

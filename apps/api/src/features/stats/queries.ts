@@ -76,7 +76,7 @@ export function listMemberScores(
 
 /**
  * Compares the member with the viewer on the days that both played. The planner
- * expects one row per member, and would run a self-join in quadratic time.
+ * expects one row per member, and would run an inner join as a nested loop.
  */
 export async function getHeadToHead(
     database: Queryable,
@@ -89,16 +89,12 @@ export async function getHeadToHead(
                 count(*) FILTER (WHERE member_key > viewer_key) AS "viewerWinCount",
                 count(*) FILTER (WHERE member_key = viewer_key) AS "tieCount"
             FROM (
-                SELECT min(member_key) AS member_key, min(viewer_key) AS viewer_key
-                FROM (
-                    SELECT puzzle_day, sort_key, NULL
-                    FROM board_scores WHERE board_id = $1 AND user_id = $2
-                    UNION ALL
-                    SELECT puzzle_day, NULL, sort_key
-                    FROM board_scores WHERE board_id = $1 AND user_id = $3
-                ) AS results (puzzle_day, member_key, viewer_key)
-                GROUP BY puzzle_day
-            ) AS days`,
+                SELECT puzzle_day, sort_key AS member_key
+                FROM board_scores WHERE board_id = $1 AND user_id = $2
+            ) AS member FULL JOIN (
+                SELECT puzzle_day, sort_key AS viewer_key
+                FROM board_scores WHERE board_id = $1 AND user_id = $3
+            ) AS viewer USING (puzzle_day)`,
             [boardId, userId, viewerId]
         )
     );
