@@ -1,6 +1,7 @@
 import type { GameId } from '@daymedal/domain';
 
-import type { Queryable } from '@/database/database';
+import { getOnlyRow, type Queryable } from '@/database/database';
+import { buildIsoTimestamp, buildJsonArray } from '@/database/json';
 import type { Channel } from '@/features/activities/schemas';
 import {
     BLOCKED_USER_IDS,
@@ -43,6 +44,11 @@ export interface GameStatusRow {
     friendsPlayedCount: number;
 }
 
+export interface HomeRows {
+    boards: BoardSummaryRow[];
+    statuses: GameStatusRow[];
+}
+
 /** Never empty: the viewer's own joining is an activity. */
 const LATEST_ACTIVITY_SQL = `
     (
@@ -80,7 +86,7 @@ const BOARD_SUMMARIES_SQL = `
             OR ${buildFirstUnreadSequence('scores')} IS NOT NULL
             OR ${buildFirstUnreadSequence('messages', IS_CHAT_ACTIVITY_SHOWN)} IS NOT NULL
             AS "isUnread",
-        latest.created_at AS "lastActivityAt",
+        ${buildIsoTimestamp('latest.created_at')} AS "lastActivityAt",
         latest.kind, users.name AS "authorName", scores.value, scores.solved,
         CASE WHEN latest.kind = 'message' AND NOT ${IS_MESSAGE_HIDDEN}
             THEN left(
@@ -99,45 +105,42 @@ const BOARD_SUMMARIES_SQL = `
     WHERE viewer.user_id = $1
     ORDER BY latest.created_at DESC, boards.id`;
 
-export function listBoardSummaries(
-    database: Queryable,
-    userId: string,
-    { gameIds, puzzleDays }: CurrentPuzzleDays
-): Promise<BoardSummaryRow[]> {
-    return database.query(BOARD_SUMMARIES_SQL, [userId, gameIds, puzzleDays]);
-}
-
 /**
  * Omits a game that neither the user nor a co-member has played. The user's
  * score is a scalar subquery because a join scans the user's whole history.
  */
-export function listGameStatuses(
+const GAME_STATUSES_SQL = `
+    WITH played AS (
+        SELECT game_id FROM unnest($2::text[], $3::integer[])
+            AS today (game_id, puzzle_day)
+        WHERE (
+            SELECT true FROM scores
+            WHERE user_id = $1 AND game_id = today.game_id
+                AND puzzle_day = today.puzzle_day
+        )
+    )
+    SELECT game_id AS "gameId", true AS "hasPlayed",
+        0 AS "friendsPlayedCount"
+    FROM played
+    UNION ALL
+    SELECT boards.game_id, false, count(DISTINCT board_scores.user_id)
+    FROM memberships
+    JOIN boards ON boards.id = memberships.board_id
+    JOIN board_scores ON board_scores.board_id = boards.id
+        AND board_scores.puzzle_day = $3[array_position($2, boards.game_id)]
+    WHERE memberships.user_id = $1
+        AND boards.game_id NOT IN (SELECT game_id FROM played)
+    GROUP BY boards.game_id`;
+
+const HOME_SQL = `SELECT ${buildJsonArray(BOARD_SUMMARIES_SQL)} AS boards,
+    ${buildJsonArray(GAME_STATUSES_SQL)} AS statuses`;
+
+export async function getHomeRows(
     database: Queryable,
     userId: string,
     { gameIds, puzzleDays }: CurrentPuzzleDays
-): Promise<GameStatusRow[]> {
-    return database.query(
-        `WITH played AS (
-            SELECT game_id FROM unnest($2::text[], $3::integer[])
-                AS today (game_id, puzzle_day)
-            WHERE (
-                SELECT true FROM scores
-                WHERE user_id = $1 AND game_id = today.game_id
-                    AND puzzle_day = today.puzzle_day
-            )
-        )
-        SELECT game_id AS "gameId", true AS "hasPlayed",
-            0 AS "friendsPlayedCount"
-        FROM played
-        UNION ALL
-        SELECT boards.game_id, false, count(DISTINCT board_scores.user_id)
-        FROM memberships
-        JOIN boards ON boards.id = memberships.board_id
-        JOIN board_scores ON board_scores.board_id = boards.id
-            AND board_scores.puzzle_day = $3[array_position($2, boards.game_id)]
-        WHERE memberships.user_id = $1
-            AND boards.game_id NOT IN (SELECT game_id FROM played)
-        GROUP BY boards.game_id`,
-        [userId, gameIds, puzzleDays]
+): Promise<HomeRows> {
+    return getOnlyRow(
+        await database.query<HomeRows>(HOME_SQL, [userId, gameIds, puzzleDays])
     );
 }

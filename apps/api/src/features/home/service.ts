@@ -2,7 +2,7 @@ import { GAME_IDS } from '@daymedal/domain';
 
 import type { Caller, ServiceContext } from '@/context';
 import { formatPreview } from '@/features/home/preview';
-import { listBoardSummaries, listGameStatuses } from '@/features/home/queries';
+import { getHomeRows } from '@/features/home/queries';
 import type { Home } from '@/features/home/schemas';
 import { getCurrentPuzzle } from '@/timeZones';
 
@@ -15,14 +15,10 @@ export async function getHome(
         gameId,
         ...getCurrentPuzzle(gameId, timeZone, now),
     }));
-    const currentDays = {
+    const { boards, statuses } = await getHomeRows(database, userId, {
         gameIds: GAME_IDS,
         puzzleDays: puzzles.map((puzzle) => puzzle.puzzleDay),
-    };
-    const [boards, statuses] = await Promise.all([
-        listBoardSummaries(database, userId, currentDays),
-        listGameStatuses(database, userId, currentDays),
-    ]);
+    });
     return {
         boards: boards.map((board) => ({
             id: board.id,

@@ -48,10 +48,9 @@ const RECIPIENT_JOINS = `JOIN boards ON boards.id = source.board_id
             SELECT FROM blocks
             WHERE user_id = recipient.id AND blocked_user_id = actor.id
         )
-        AND NOT EXISTS (
-            SELECT FROM push_deliveries
-            WHERE source_id = $1 AND user_id = recipient.id
-        )`;
+        AND recipient.id <> ALL(ARRAY(
+            SELECT user_id FROM push_deliveries WHERE source_id = $1
+        ))`;
 
 /** Lists each user once, with the unmuted board that they joined first. */
 export function listScoreRecipients(

@@ -1,6 +1,7 @@
 import type { Reaction } from '@daymedal/domain';
 
 import { getOnlyRow, type Queryable } from '@/database/database';
+import { buildIsoTimestamp, buildJsonArray } from '@/database/json';
 import type { Leaderboard, RankingEntry } from '@/features/standings/schemas';
 import { MEMBER_COLUMNS } from '@/features/users/queries';
 
@@ -35,11 +36,6 @@ export interface DayStandings {
     weekWins: Win[];
     reactions: Reaction[];
     hasPlayedToday: boolean;
-}
-
-/** A leaderboard holds several lists; as JSON columns they share a round trip. */
-function buildJsonArray(select: string): string {
-    return `to_json(ARRAY(SELECT item FROM (${select}) AS item))`;
 }
 
 function buildNotBlockedCondition(authorId: string): string {
@@ -95,8 +91,7 @@ export async function findBoardOverview(
 const SELECT_RANKING = `SELECT scores.id AS "scoreId", scores.user_id AS "userId",
         ranked.rank, ranked.medal, scores.value, scores.solved,
         scores.raw_text AS "rawText", scores.is_late AS "isLate",
-        to_char(scores.posted_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
-            AS "postedAt"
+        ${buildIsoTimestamp('scores.posted_at')} AS "postedAt"
     FROM rank_scores($1, $3) AS ranked
     JOIN scores ON scores.id = ranked.score_id
     ORDER BY ranked.rank, scores.posted_at, scores.id`;
