@@ -38,6 +38,7 @@ export {
     describeScore,
     formatAverage,
     formatAverageLabel,
+    formatOutcome,
     formatScore,
 } from './scoreFormat';
 export * from './limits';

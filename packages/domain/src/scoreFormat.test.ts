@@ -1,9 +1,10 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import {
     describeScore,
     formatAverage,
     formatAverageLabel,
+    formatOutcome,
     formatScore,
 } from './scoreFormat';
 
@@ -53,4 +54,15 @@ it.each([
     ['quordle', 'Avg total'],
 ] as const)('labels the %s average "%s"', (gameId, label) => {
     expect(formatAverageLabel(gameId)).toBe(label);
+});
+
+describe('formatOutcome', () => {
+    it.each([
+        ['wordle', 3, 'scored 3/6'],
+        ['connections', 0, 'finished with no mistakes'],
+        ['strands', 1, 'finished with 1 hint'],
+        ['crossword', 47, 'finished in 0:47'],
+    ] as const)('words %s %i as "%s"', (gameId, value, expected) => {
+        expect(formatOutcome(gameId, value, true)).toBe(expected);
+    });
 });

@@ -9,6 +9,19 @@ export function formatScore(
     return getGame(gameId).unit.formatScore(value, solved);
 }
 
+/** Formats what follows a player's name: "scored 3/6", "finished in 0:47". */
+export function formatOutcome(
+    gameId: GameId,
+    value: number,
+    solved: boolean
+): string {
+    const { unit } = getGame(gameId);
+    return (
+        unit.formatOutcome?.(value) ??
+        `scored ${unit.formatScore(value, solved)}`
+    );
+}
+
 export function formatAverage(gameId: GameId, average: number): string {
     return getGame(gameId).unit.formatAverage(average);
 }

@@ -6,6 +6,8 @@ export interface ScoreUnit {
     /** What a value measures, in lower case: "guesses", "points", "time". */
     name: string;
     formatScore: (value: number, solved: boolean) => string;
+    /** Follows a player's name, where "scored <score>" does not fit. */
+    formatOutcome?: (value: number) => string;
     formatAverage: (average: number) => string;
     /** Formats a score for a screen reader. */
     describeScore: (value: number, solved: boolean) => string;

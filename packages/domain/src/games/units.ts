@@ -22,24 +22,29 @@ export function createPointsUnit(maximumPoints: number): ScoreUnit {
 
 /** A unit that counts something to avoid, such as mistakes; none is "Perfect". */
 export function createPenaltyUnit(singular: string, plural: string): ScoreUnit {
+    function formatPenalty(count: number): string {
+        return count === 0
+            ? `no ${plural}`
+            : formatCount(count, singular, plural);
+    }
+
     return {
         name: plural,
         formatScore: (count) =>
-            count === 0 ? 'Perfect' : formatCount(count, singular, plural),
+            count === 0 ? 'Perfect' : formatPenalty(count),
         formatAverage: formatOneDecimal,
-        describeScore: (count, solved) => {
-            const penalty =
-                count === 0
-                    ? `no ${plural}`
-                    : formatCount(count, singular, plural);
-            return solved ? `Solved with ${penalty}` : `Not solved, ${penalty}`;
-        },
+        formatOutcome: (count) => `finished with ${formatPenalty(count)}`,
+        describeScore: (count, solved) =>
+            solved
+                ? `Solved with ${formatPenalty(count)}`
+                : `Not solved, ${formatPenalty(count)}`,
     };
 }
 
 export const SECONDS_UNIT: ScoreUnit = {
     name: 'time',
     formatScore: formatDuration,
+    formatOutcome: (seconds) => `finished in ${formatDuration(seconds)}`,
     formatAverage: formatDuration,
     describeScore: (seconds) => `Solved in ${describeDuration(seconds)}`,
 };
