@@ -1,11 +1,17 @@
+import { randomUUID } from 'expo-crypto';
+import { createElement } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { toast } from 'sonner-native';
 
+import {
+    ToastAction,
+    type ToastActionProps,
+} from '@/components/ui/ToastAction';
 import { playHaptic } from '@/haptics';
 
 interface ToastOptions {
     description?: string;
-    action?: { label: string; onClick: () => void };
+    action?: ToastActionProps;
 }
 
 /** A toast with an action stays long enough to be read and reached. */
@@ -14,18 +20,20 @@ const ACTION_TOAST_DURATION_MS = 8000;
 function presentToast(
     variant: 'info' | 'success' | 'error',
     message: string,
-    options: ToastOptions = {}
+    { description, action }: ToastOptions = {}
 ): void {
-    toast[variant](
-        message,
-        options.action
-            ? { ...options, duration: ACTION_TOAST_DURATION_MS }
-            : options
-    );
+    const id = randomUUID();
+    toast[variant](message, {
+        id,
+        description,
+        duration: action && ACTION_TOAST_DURATION_MS,
+        // This slot is beside the text; the library's `action` adds a row.
+        close: action && createElement(ToastAction, { ...action, toastId: id }),
+    });
     // A toast is a live region, which only Android announces.
     if (Platform.OS === 'ios') {
         AccessibilityInfo.announceForAccessibilityWithOptions(
-            [message, options.description].filter(Boolean).join('\n'),
+            [message, description].filter(Boolean).join('\n'),
             { queue: true }
         );
     }

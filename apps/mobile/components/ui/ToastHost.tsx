@@ -41,8 +41,7 @@ export function ToastHost(): ReactNode {
                 style: styles.toast,
                 titleStyle: styles.title,
                 descriptionStyle: styles.description,
-                actionButtonStyle: styles.action,
-                actionButtonTextStyle: styles.actionLabel,
+                toastContentStyle: styles.content,
             }}
         />
     );
@@ -53,13 +52,7 @@ const useStyles = createStyles(({ colors, isDark }) => ({
         borderRadius: radius.card,
         backgroundColor: isDark ? colors.fill : colors.card,
     },
+    content: { alignItems: 'center', gap: spacing.md },
     title: { ...typography.calloutStrong, color: colors.text },
     description: { ...typography.callout, color: colors.secondaryText },
-    action: {
-        borderWidth: 0,
-        paddingVertical: spacing.md,
-        paddingHorizontal: spacing.lg,
-        backgroundColor: colors.primary,
-    },
-    actionLabel: { ...typography.calloutStrong, color: colors.onPrimary },
 }));
