@@ -1,4 +1,5 @@
 import { type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { NameField } from '@/components/profile/NameField';
 import { Button } from '@/components/ui/Button';
@@ -8,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useNameForm } from '@/hooks/useNameForm';
 import type { ScreenProps } from '@/navigation/routes';
+import { spacing } from '@/theme';
 
 export function EditNameScreen({
     navigation,
@@ -35,7 +37,7 @@ export function EditNameScreen({
             }
         >
             <NameField form={form} autoFocus />
-            <Text variant="caption" color="secondaryText" isCentered>
+            <Text variant="caption" color="secondaryText" style={styles.note}>
                 Only your groups see it.
             </Text>
             <DiscardSheet
@@ -46,3 +48,7 @@ export function EditNameScreen({
         </Screen>
     );
 }
+
+const styles = StyleSheet.create({
+    note: { paddingHorizontal: spacing.xs },
+});

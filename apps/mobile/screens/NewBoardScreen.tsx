@@ -95,7 +95,7 @@ export function NewBoardScreen({ route }: ScreenProps<'NewBoard'>): ReactNode {
                 autoComplete="off"
                 returnKeyType="done"
             />
-            <Section title="Pick a game" detail="Today’s scores are filled in">
+            <Section title="Pick a game" detail="Includes today’s scores">
                 <GamePicker selectedGameId={gameId} onSelect={selectGame} />
             </Section>
             <DiscardSheet

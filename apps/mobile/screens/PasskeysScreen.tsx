@@ -21,7 +21,7 @@ export function PasskeysScreen(): ReactNode {
 
     return (
         <Screen
-            hasOfflineBanner
+            hasOfflineBanner={passkeysQuery.data !== undefined}
             footer={
                 <Button
                     label="Add a passkey"
@@ -42,7 +42,7 @@ export function PasskeysScreen(): ReactNode {
             ) : (
                 <QueryFallback
                     query={passkeysQuery}
-                    skeleton={<SkeletonRows rowCount={2} />}
+                    skeleton={<SkeletonRows rowCount={2} leadingSize={null} />}
                 />
             )}
             <ConfirmSheet

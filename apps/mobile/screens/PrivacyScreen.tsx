@@ -8,7 +8,7 @@ import type { ScreenProps } from '@/navigation/routes';
 const STATEMENTS: RowProps[] = [
     {
         icon: 'eye-off-outline',
-        title: 'No ads. No tracking.',
+        title: 'No ads, no tracking',
         subtitle: 'Daymedal shows no ads and has no analytics or trackers.',
     },
     {

@@ -71,7 +71,7 @@ function PeriodWins({
         return (
             <StatusView
                 icon="trophy-outline"
-                title={`No wins for this ${period}`}
+                title={`No wins this ${period}`}
                 description={dateRange}
             >
                 <Button
@@ -87,7 +87,7 @@ function PeriodWins({
         <StatusView
             icon="trophy-outline"
             title="No wins yet"
-            description="The day’s best score takes the first one."
+            description="Each day’s best score earns a win."
         >
             {!board.hasPlayedToday && (
                 <Button

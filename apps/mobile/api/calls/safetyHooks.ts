@@ -30,7 +30,7 @@ export function useBlockUser(): UseMutationResult<unknown, Error, Member> {
         mutationFn: ({ userId }: Member) => api.blockUser({ userId }),
         async onSuccess(_result, member) {
             await applyCachedBlock(queryClient, member, true);
-            showSuccessToast(`Blocked ${member.name}.`);
+            showSuccessToast(`Blocked ${member.name}`);
         },
         onError: (error, member) =>
             showErrorToast(`Couldn’t block ${member.name}.`, {
@@ -45,7 +45,7 @@ export function useUnblockUser(): UseMutationResult<unknown, Error, Member> {
         mutationFn: ({ userId }: Member) => api.unblockUser({ userId }),
         async onSuccess(_result, member) {
             await applyCachedBlock(queryClient, member, false);
-            showSuccessToast(`Unblocked ${member.name}.`);
+            showSuccessToast(`Unblocked ${member.name}`);
         },
         onError: (error, member) =>
             showErrorToast(`Couldn’t unblock ${member.name}.`, {

@@ -36,7 +36,7 @@ function PendingScoreRow({ score }: { score: PendingScore }): ReactNode {
                     subtitle={
                         score.state === 'failed'
                             ? `Not posted. ${score.errorMessage}`
-                            : 'Daymedal couldn’t take it yet. Trying again shortly'
+                            : 'Daymedal couldn’t take it yet. Trying again shortly.'
                     }
                     trailing={<Icon name="alert-circle" color="danger" />}
                 />

@@ -23,7 +23,7 @@ export function SignOutSheet({
             description={
                 hasUnsentPosts
                     ? `You have ${formatCount(unsentPostCount, 'unsent post')}. Signing out discards what hasn’t been sent.`
-                    : 'Your leaderboards will be here when you sign back in.'
+                    : 'Your leaderboards will still be here when you sign back in.'
             }
             confirmLabel={
                 hasUnsentPosts ? 'Discard and sign out' : 'Yes, sign out'

@@ -105,15 +105,16 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         justifyContent: 'center',
         borderRadius: radius.full,
-        paddingVertical: spacing.xs,
     },
     large: {
         minHeight: sizes.control,
+        paddingVertical: spacing.sm,
         paddingHorizontal: spacing.lg,
         gap: spacing.sm,
     },
     small: {
         minHeight: SMALL_BUTTON_HEIGHT,
+        paddingVertical: spacing.xs,
         paddingHorizontal: spacing.md + 2,
         gap: spacing.xs,
     },

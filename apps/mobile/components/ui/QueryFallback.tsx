@@ -25,7 +25,7 @@ export function QueryFallback({
             <StatusView
                 icon="cloud-off-outline"
                 title="You’re offline"
-                description="This loads as soon as you’re back online."
+                description="This loads when you’re back online."
             />
         );
     }

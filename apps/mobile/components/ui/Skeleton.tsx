@@ -24,18 +24,21 @@ export function SkeletonRows({
     leadingSize = 40,
 }: {
     rowCount: number;
-    leadingSize?: number;
+    /** Null for rows without an avatar or tile. */
+    leadingSize?: number | null;
 }): ReactNode {
     const styles = useStyles();
     return (
         <RowGroup>
             {Array.from({ length: rowCount }, (_, index) => (
                 <View key={index} style={styles.row}>
-                    <Skeleton
-                        width={leadingSize}
-                        height={leadingSize}
-                        borderRadius={radius.medium}
-                    />
+                    {leadingSize !== null && (
+                        <Skeleton
+                            width={leadingSize}
+                            height={leadingSize}
+                            borderRadius={radius.medium}
+                        />
+                    )}
                     <View style={styles.lines}>
                         <Skeleton width="45%" height={14} />
                         <Skeleton width="75%" height={12} />

@@ -300,7 +300,7 @@ describe('Privacy', () => {
     it('states that there are no ads or tracking', async () => {
         await renderApp({ route: ['Privacy'] });
 
-        expect(screen.getByText('No ads. No tracking.')).toBeOnTheScreen();
+        expect(screen.getByText('No ads, no tracking')).toBeOnTheScreen();
     });
 
     it('opens the full license texts, offline too', async () => {

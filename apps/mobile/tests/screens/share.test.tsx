@@ -304,7 +304,9 @@ describe('a pending score', () => {
         const { server } = await shareText(WORDLE_TEXT, {
             postScore: createRefusal(500, 'internalError', 'Try again.'),
         });
-        await expectText('Daymedal couldn’t take it yet. Trying again shortly');
+        await expectText(
+            'Daymedal couldn’t take it yet. Trying again shortly.'
+        );
 
         await pressButton('Discard Wordle 3/6');
         const attemptCount = getSentIds(server).length;
