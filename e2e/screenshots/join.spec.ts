@@ -93,7 +93,7 @@ test('Invite while loading, failed and full', async ({
 
     await stubApi(phone, boardPath, { ...leaderboard, memberCount: 50 });
     await phone.pressButton('Retry');
-    await phone.expectText('Board full (50)');
+    await phone.expectText('Leaderboard full');
     await phone.capture('invite-full');
 });
 

@@ -107,7 +107,7 @@ function BoardSettings({
             <RowGroup>
                 <SwitchRow
                     title="Mute"
-                    subtitle="No notifications, mentions included"
+                    subtitle="No notifications, even for mentions"
                     icon="bell-off-outline"
                     isOn={board.muted}
                     onChange={(muted) =>

@@ -74,7 +74,7 @@ export function ChatScreen({
     return (
         <ChatActionsContext value={actions}>
             <KeyboardGestureArea interpolator="ios" style={styles.screen}>
-                <OfflineBanner />
+                {!chat.pendingQuery && <OfflineBanner />}
                 {board && chat.spoilerCount > 0 && (
                     <NoSpoilersCard
                         gameId={board.gameId}

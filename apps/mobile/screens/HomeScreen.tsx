@@ -57,7 +57,7 @@ export function HomeScreen(): ReactNode {
     return (
         <Screen
             hasHeader={false}
-            hasOfflineBanner
+            hasOfflineBanner={home !== undefined}
             refreshControl={<RefreshControl {...refreshProps} />}
             {...touchTrackingProps}
             footer={

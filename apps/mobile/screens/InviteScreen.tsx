@@ -16,7 +16,6 @@ import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useSheet } from '@/hooks/useSheet';
 import { useUser } from '@/hooks/useUser';
-import { JOIN_PROBLEMS } from '@/lib/joinProblems';
 import type { ScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme';
 import { showErrorToast, showSuccessToast } from '@/toast';
@@ -86,7 +85,7 @@ function BoardInvite({ board }: { board: Board }): ReactNode {
         >
             {isFull ? (
                 <Heading
-                    title={JOIN_PROBLEMS.boardFull.title}
+                    title="Leaderboard full"
                     description="Others can join once someone leaves."
                 />
             ) : (

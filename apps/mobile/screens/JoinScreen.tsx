@@ -1,4 +1,4 @@
-import { getGame } from '@daymedal/domain';
+import { countCodePoints, getGame } from '@daymedal/domain';
 import { type ReactNode, useEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -10,7 +10,7 @@ import {
 } from '@/components/invites/InvitePreviewCard';
 import { JoinNotice } from '@/components/invites/JoinNotice';
 import { PasteButton } from '@/components/paste/PasteButton';
-import { Button } from '@/components/ui/Button';
+import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Heading } from '@/components/ui/Heading';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -18,6 +18,23 @@ import { type JoinForm, useJoinForm } from '@/hooks/useJoinForm';
 import { openAboveHome, type ScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme';
 import { showSuccessToast } from '@/toast';
+
+/** A longer name wraps the button's label on the narrowest phone. */
+const MAX_BUTTON_NAME_LENGTH = 20;
+
+function getActionLabels(
+    verb: string,
+    boardName: string
+): Pick<ButtonProps, 'label' | 'accessibilityLabel'> {
+    const fullLabel = `${verb} ${boardName}`;
+    return {
+        label:
+            countCodePoints(boardName) > MAX_BUTTON_NAME_LENGTH
+                ? verb
+                : fullLabel,
+        accessibilityLabel: fullLabel,
+    };
+}
 
 function openBoard(boardId: string): void {
     openAboveHome({ name: 'Leaderboard', params: { boardId } });
@@ -33,7 +50,7 @@ function renderMainAction(form: JoinForm): ReactNode {
     if (preview && form.canJoin) {
         return (
             <Button
-                label={`Join ${preview.name}`}
+                {...getActionLabels('Join', preview.name)}
                 isLoading={form.isJoining}
                 onPress={() => form.joinBoard(openJoinedBoard)}
             />
@@ -43,7 +60,7 @@ function renderMainAction(form: JoinForm): ReactNode {
         const { name, joinedBoardId } = preview;
         return (
             <Button
-                label={`Open ${name}`}
+                {...getActionLabels('Open', name)}
                 onPress={() => openBoard(joinedBoardId)}
             />
         );

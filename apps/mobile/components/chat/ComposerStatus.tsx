@@ -45,7 +45,7 @@ export function LengthCounter({ length }: { length: number }): ReactNode {
         return null;
     }
     const isTooLong = length > MAX_MESSAGE_LENGTH;
-    const count = `${formatNumber(length)} / ${formatNumber(MAX_MESSAGE_LENGTH)}`;
+    const count = `${formatNumber(length)}/${formatNumber(MAX_MESSAGE_LENGTH)}`;
     return (
         <Text
             variant="caption"

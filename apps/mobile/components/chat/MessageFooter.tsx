@@ -108,7 +108,7 @@ const styles = StyleSheet.create({
         paddingHorizontal: spacing.xs,
         textAlign: 'right',
     },
-    failure: { alignItems: 'flex-end' },
+    failure: { alignItems: 'flex-end', gap: spacing.xs },
     buttons: {
         flexDirection: 'row',
         flexWrap: 'wrap',

@@ -1,6 +1,6 @@
 import { PROFILE_COLORS } from '@daymedal/domain';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Avatar } from '@/components/profile/Avatar';
 import { Button } from '@/components/ui/Button';
@@ -8,6 +8,9 @@ import { Heading } from '@/components/ui/Heading';
 import { palette, radius, spacing } from '@/theme';
 
 const STEP_WIDTH = 64;
+/** In a shorter window, the full-size podium pushes Join under the footer. */
+const MIN_FULL_SIZE_WINDOW_HEIGHT = 700;
+const COMPACT_PODIUM_SCALE = 0.75;
 
 const PODIUM_STEPS = [
     {
@@ -37,19 +40,26 @@ export function EmptyHome({
     onCreate: () => void;
     onJoin: () => void;
 }): ReactNode {
+    const isCompact =
+        useWindowDimensions().height < MIN_FULL_SIZE_WINDOW_HEIGHT;
+    const scale = isCompact ? COMPACT_PODIUM_SCALE : 1;
+
     return (
-        <View style={styles.empty}>
+        <View style={[styles.empty, isCompact && styles.compact]}>
             <View style={styles.podium}>
                 {PODIUM_STEPS.map(({ height, color, ...profile }) => (
                     <View key={color} style={styles.column}>
                         <Avatar
                             profile={{ ...profile, photoUrl: null }}
-                            size={STEP_WIDTH}
+                            size={STEP_WIDTH * scale}
                         />
                         <View
                             style={[
                                 styles.step,
-                                { height, backgroundColor: color },
+                                {
+                                    height: height * scale,
+                                    backgroundColor: color,
+                                },
                             ]}
                         />
                     </View>
@@ -79,6 +89,7 @@ export function EmptyHome({
 
 const styles = StyleSheet.create({
     empty: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl },
+    compact: { gap: spacing.md },
     podium: {
         flexDirection: 'row',
         alignItems: 'flex-end',
@@ -87,7 +98,6 @@ const styles = StyleSheet.create({
     },
     column: { gap: spacing.sm },
     step: {
-        width: STEP_WIDTH,
         borderTopLeftRadius: radius.small,
         borderTopRightRadius: radius.small,
     },

@@ -78,6 +78,7 @@ describe('states', () => {
         await openChat();
 
         expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
+        expect(screen.queryByText('Offline – showing saved data.')).toBeNull();
     });
 
     it('reads offline after a restart', async () => {

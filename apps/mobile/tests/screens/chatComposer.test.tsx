@@ -57,7 +57,7 @@ describe('typing', () => {
 
         fireEvent.changeText(getComposer(), '🎉'.repeat(2000));
 
-        expect(screen.getByText('2,000 / 2,000')).toBeOnTheScreen();
+        expect(screen.getByText('2,000/2,000')).toBeOnTheScreen();
         expect(getSendButton()).toBeEnabled();
     });
 
@@ -68,7 +68,7 @@ describe('typing', () => {
 
         expect(getComposer()).toHaveDisplayValue('a'.repeat(2001));
         expect(
-            screen.getByText('Too long to send · 2,001 / 2,000')
+            screen.getByText('Too long to send · 2,001/2,000')
         ).toBeOnTheScreen();
         expect(getSendButton()).toBeDisabled();
     });

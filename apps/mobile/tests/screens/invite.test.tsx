@@ -190,7 +190,7 @@ describe('Invite', () => {
             getLeaderboard: createLeaderboard({ memberCount: 50 }),
         });
 
-        expect(await screen.findByText('Board full (50)')).toBeVisible();
+        expect(await screen.findByText('Leaderboard full')).toBeVisible();
         expect(
             screen.getByRole('button', { name: 'Share invite link' })
         ).toBeDisabled();

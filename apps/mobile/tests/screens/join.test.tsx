@@ -154,6 +154,17 @@ describe('the preview', () => {
         await expectLeaderboardOpen();
     });
 
+    it('keeps a long name out of the button’s visible label', async () => {
+        const name = 'The Wednesday Morning Watercooler Mavens';
+        await renderJoin({ getInvite: { ...PREVIEW, name } });
+
+        await typeCode();
+
+        expect(
+            await screen.findByRole('button', { name: `Join ${name}` })
+        ).toHaveTextContent('Join');
+    });
+
     it('offers no Join for a full board', async () => {
         await renderJoin({ getInvite: { ...PREVIEW, memberCount: 50 } });
 
