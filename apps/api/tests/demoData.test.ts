@@ -28,7 +28,7 @@ describe('the demo data', { timeout: 60_000 }, () => {
             ['Book club', 'Priya reacted 🔥 to your score', false],
             ['Third floor', 'Theo scored 912', false],
             ['Time travelers', 'June: Always date the cars first', false],
-            ['Cousins', 'You scored Perfect', false],
+            ['Cousins', 'You finished with no mistakes', false],
             ['Commuters', 'You: under a minute!', false],
         ]);
     });

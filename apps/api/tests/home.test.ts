@@ -60,6 +60,16 @@ describe('the latest line', () => {
         expect(await getPreview(maya, board.id)).toBe('You scored 2/6');
     });
 
+    it('says when a score is for the viewer’s tomorrow', async () => {
+        const { alex, maya, board } = await setUpFamily(server);
+
+        await postWordle(maya, 2, 2032);
+
+        expect(await getPreview(alex, board.id)).toBe(
+            'Maya scored 2/6 on tomorrow’s puzzle'
+        );
+    });
+
     it.each([
         ['under a\n\nminute!', 'You: under a minute!'],
         [`${'\n'.repeat(200)}so close`, 'You: so close'],

@@ -1,6 +1,6 @@
 import {
     countCodePoints,
-    formatScore,
+    formatOutcome,
     type GameId,
     normalizeName,
 } from '@daymedal/domain';
@@ -24,7 +24,8 @@ function formatMessageText(text: string | null): string {
 /** Returns the one line that Home shows under a board's name. */
 export function formatPreview(
     gameId: GameId,
-    activity: LatestActivity
+    activity: LatestActivity,
+    currentPuzzleDay: number
 ): string {
     const author = activity.authorName ?? 'You';
     switch (activity.kind) {
@@ -32,8 +33,13 @@ export function formatPreview(
             return `${author} created this leaderboard`;
         case 'join':
             return `${author} joined`;
-        case 'score':
-            return `${author} scored ${formatScore(gameId, activity.value, activity.solved)}`;
+        case 'score': {
+            const line = `${author} ${formatOutcome(gameId, activity.value, activity.solved)}`;
+            // The leaderboard opens on the viewer's day, without this score.
+            return activity.puzzleDay > currentPuzzleDay
+                ? `${line} on tomorrow’s puzzle`
+                : line;
+        }
         case 'message':
             return `${author}: ${formatMessageText(activity.text)}`;
         case 'reaction':

@@ -23,7 +23,7 @@ export type LatestActivity = {
     authorName: string | null;
 } & (
     | { kind: 'create' | 'join' }
-    | { kind: 'score'; value: number; solved: boolean }
+    | { kind: 'score'; value: number; solved: boolean; puzzleDay: number }
     /** `text` is null when hidden, and cut one character past the limit. */
     | { kind: 'message'; text: string | null }
     | { kind: 'reaction'; emoji: string; channel: Channel }
@@ -88,6 +88,7 @@ const BOARD_SUMMARIES_SQL = `
             AS "isUnread",
         ${buildIsoTimestamp('latest.created_at')} AS "lastActivityAt",
         latest.kind, users.name AS "authorName", scores.value, scores.solved,
+        scores.puzzle_day AS "puzzleDay",
         CASE WHEN latest.kind = 'message' AND NOT ${IS_MESSAGE_HIDDEN}
             THEN left(
                 regexp_replace(messages.text, '^\\s+', ''),

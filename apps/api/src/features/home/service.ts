@@ -27,7 +27,11 @@ export async function getHome(
             muted: board.muted,
             isUnread: board.isUnread,
             lastActivityAt: board.lastActivityAt,
-            lastActivityPreview: formatPreview(board.gameId, board),
+            lastActivityPreview: formatPreview(
+                board.gameId,
+                board,
+                getCurrentPuzzle(board.gameId, timeZone, now).puzzleDay
+            ),
         })),
         games: puzzles.map(({ gameId, puzzleDay, nextRolloverAt }) => {
             const status = statuses.find((row) => row.gameId === gameId);
