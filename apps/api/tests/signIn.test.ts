@@ -135,3 +135,30 @@ describe('sessions', () => {
         expect((await client.get('/me')).status).toBe(200);
     });
 });
+
+describe('stored secrets', () => {
+    async function dumpTable(tableName: string) {
+        const { rows } = await server.context.database.pool.query(
+            `SELECT * FROM ${tableName}`
+        );
+        return rows.flatMap(Object.values).map(String).join('\n');
+    }
+
+    it('keeps no sign-in code in the clear', async () => {
+        const { code } = await requestCode();
+
+        expect(await dumpTable('sign_in_codes')).not.toContain(code);
+    });
+
+    it('keeps no session token in the clear', async () => {
+        const { token } = await server.createUser();
+
+        expect(await dumpTable('sessions')).not.toContain(token);
+    });
+
+    it('keeps no address in a rate limit key', async () => {
+        await requestCode();
+
+        expect(await dumpTable('rate_limits')).not.toMatch(/@|127\.0\.0\.1/);
+    });
+});
