@@ -161,7 +161,7 @@ describe('refusals', () => {
         [
             'a day that has not begun at UTC+14',
             'Wordle 2033 3/6',
-            "isn't out yet",
+            'isn’t out yet',
         ],
         [
             '10,001 characters',

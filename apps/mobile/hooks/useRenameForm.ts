@@ -42,7 +42,7 @@ export function useRenameForm(boardId: string, savedName: string): RenameForm {
                 // Text typed during the request stays, as an unsaved change.
                 setDraft((current) => (current === name ? null : current));
                 Keyboard.dismiss();
-                showSuccessToast('Name saved.');
+                showSuccessToast('Name saved');
             },
             onError: (failure) => setError(getErrorMessage(failure)),
         });

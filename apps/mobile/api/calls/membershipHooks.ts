@@ -149,7 +149,7 @@ export function useMemberRemovals(boardId: string): MemberRemovals {
             await queryClient.invalidateQueries({
                 queryKey: queryKeys.board(boardId),
             });
-            showSuccessToast(`${name} was removed.`);
+            showSuccessToast(`Removed ${name}`);
         },
         onError: (error, { name }) =>
             showErrorToast(`Couldn’t remove ${name}.`, {

@@ -13,10 +13,10 @@ export function OfflineBanner(): ReactNode {
     }
     return (
         <View role="alert" style={styles.banner}>
-            <Icon name="cloud-off-outline" size={16} color="background" />
+            <Icon name="cloud-off-outline" size={16} color="onPrimary" />
             <Text
                 variant="captionStrong"
-                color="background"
+                color="onPrimary"
                 style={styles.label}
             >
                 Offline – showing saved data.
@@ -25,7 +25,7 @@ export function OfflineBanner(): ReactNode {
     );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, isDark }) => ({
     banner: {
         flexDirection: 'row',
         alignItems: 'center',
@@ -33,7 +33,7 @@ const useStyles = createStyles(({ colors }) => ({
         gap: spacing.sm,
         paddingVertical: spacing.sm,
         paddingHorizontal: spacing.lg,
-        backgroundColor: colors.text,
+        backgroundColor: isDark ? colors.outline : colors.text,
     },
     label: { flexShrink: 1 },
 }));

@@ -121,7 +121,7 @@ describe('rename', () => {
         fireEvent.changeText(getNameField(), '  The   cousins ');
 
         await pressButton('Save name');
-        await screen.findByText('Name saved.');
+        await screen.findByText('Name saved');
 
         expect(getNameField()).toHaveDisplayValue('The cousins');
         expect(queryButton('Save name')).toBeNull();

@@ -40,6 +40,6 @@ export function refuseOtherMode(
 export function refuseFutureDay(gameName: string): ParseFailure {
     return {
         reason: 'futureDay',
-        message: `This ${gameName} puzzle isn't out yet. Its day hasn't begun anywhere in the world.`,
+        message: `This ${gameName} puzzle isn’t out yet. Its day hasn’t begun anywhere in the world.`,
     };
 }

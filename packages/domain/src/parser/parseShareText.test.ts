@@ -86,7 +86,7 @@ it('refuses a day before its midnight at UTC+14', () => {
         gameId: 'wordle',
         reason: 'futureDay',
         message:
-            "This Wordle puzzle isn't out yet. Its day hasn't begun anywhere in the world.",
+            'This Wordle puzzle isn’t out yet. Its day hasn’t begun anywhere in the world.',
     });
 });
 
