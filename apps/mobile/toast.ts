@@ -39,11 +39,14 @@ function presentToast(
     }
 }
 
-export function showToast(message: string, options?: ToastOptions): void {
+export function presentInfoToast(
+    message: string,
+    options?: ToastOptions
+): void {
     presentToast('info', message, options);
 }
 
-export function showSuccessToast(
+export function presentSuccessToast(
     message: string,
     options?: ToastOptions
 ): void {
@@ -51,7 +54,10 @@ export function showSuccessToast(
     presentToast('success', message, options);
 }
 
-export function showErrorToast(message: string, options?: ToastOptions): void {
+export function presentErrorToast(
+    message: string,
+    options?: ToastOptions
+): void {
     playHaptic('error');
     presentToast('error', message, options);
 }
@@ -60,8 +66,8 @@ export function dismissToasts(): void {
     toast.dismiss();
 }
 
-export function showStorageErrorToast(): void {
-    showErrorToast('Couldn’t save that on this phone.', {
+export function presentStorageErrorToast(): void {
+    presentErrorToast('Couldn’t save that on this phone.', {
         description: 'Free some storage and try again.',
     });
 }

@@ -2,7 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 
 import { isRefusal } from '@/api/errors';
 
-export function createQueryClient(): QueryClient {
+export function createAppQueryClient(): QueryClient {
     return new QueryClient({
         defaultOptions: {
             queries: {

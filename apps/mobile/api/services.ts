@@ -4,11 +4,11 @@ import { createContext, use } from 'react';
 
 import { createCachePersister } from '@/api/cachePersistence';
 import { createApiClient } from '@/api/client';
-import { createQueryClient } from '@/api/queryClient';
+import { createAppQueryClient } from '@/api/queryClient';
 import {
-    createRealtimeClient,
-    type RealtimeClient,
-} from '@/api/realtime/realtimeClient';
+    createSocketClient,
+    type SocketClient,
+} from '@/api/realtime/socketClient';
 import {
     createSessionManager,
     type SessionManager,
@@ -23,7 +23,7 @@ import type { Adapters } from '@/platform/adapters';
 export interface Services {
     adapters: Adapters;
     api: Client;
-    realtime: RealtimeClient;
+    realtime: SocketClient;
     session: SessionManager;
     sessionRevoker: SessionRevoker;
     queryClient: QueryClient;
@@ -31,7 +31,7 @@ export interface Services {
 }
 
 export function createServices(adapters: Adapters): Services {
-    const queryClient = createQueryClient();
+    const queryClient = createAppQueryClient();
     const persister = createCachePersister();
     const api = createApiClient(adapters, () => session.expire());
     const sessionRevoker = createSessionRevoker(
@@ -47,7 +47,7 @@ export function createServices(adapters: Adapters): Services {
     return {
         adapters,
         api,
-        realtime: createRealtimeClient(adapters, session.expire),
+        realtime: createSocketClient(adapters, session.expire),
         session,
         sessionRevoker,
         queryClient,

@@ -6,7 +6,7 @@ import type { Session } from '@/api/types';
 import type { Adapters } from '@/platform/adapters';
 import { resetAccountStores } from '@/stores/registry';
 import { setUser, useTokenStore, useUserStore } from '@/stores/sessionStore';
-import { dismissToasts, showToast } from '@/toast';
+import { dismissToasts, presentInfoToast } from '@/toast';
 
 /** Keeps the token, the user and the account's data on this phone in step. */
 export interface SessionManager {
@@ -60,7 +60,7 @@ export function createSessionManager(
         isExpiryDeferred = isEnding;
         if (!isEnding && useTokenStore.getState().token !== null) {
             void clearTokenAndCaches();
-            showToast('You’ve been signed out. Sign in to continue.');
+            presentInfoToast('You’ve been signed out. Sign in to continue.');
         }
     }
 

@@ -9,7 +9,7 @@ import {
     removePendingPost,
     retryPendingPost,
 } from '@/stores/pendingPostsStore';
-import { showErrorToast, showToast } from '@/toast';
+import { presentErrorToast, presentInfoToast } from '@/toast';
 
 /** The actions on messages that involve neither a sheet nor the composer. */
 export interface MessageCommands {
@@ -36,7 +36,7 @@ export function useMessageCommands(boardId: string): MessageCommands {
         openUrl: (url) =>
             void links
                 .openUrl(url)
-                .catch(() => showErrorToast('Couldn’t open that link.')),
+                .catch(() => presentErrorToast('Couldn’t open that link.')),
         toggleReaction: ({ id, reactions }, emoji) =>
             toggleReaction({
                 targetType: 'message',
@@ -46,8 +46,8 @@ export function useMessageCommands(boardId: string): MessageCommands {
             }),
         copyMessage: ({ text }) =>
             void clipboard.copyText(text ?? '').then(
-                () => showToast('Message copied'),
-                () => showErrorToast('Couldn’t copy the message.')
+                () => presentInfoToast('Message copied'),
+                () => presentErrorToast('Couldn’t copy the message.')
             ),
         reportMessage: ({ id, userId }) =>
             navigation.navigate('Report', { boardId, userId, messageId: id }),

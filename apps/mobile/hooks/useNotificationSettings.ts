@@ -7,7 +7,7 @@ import type { TimeOfDay } from '@/lib/reminders';
 import type { NotificationPermission } from '@/platform/notifications';
 import type { TimePickerAdapter } from '@/platform/timePicker';
 import { useReminderStore } from '@/stores/notificationStores';
-import { showErrorToast } from '@/toast';
+import { presentErrorToast } from '@/toast';
 
 export interface NotificationSettingsState {
     /** The account's master switch; while it is being saved, the new value. */
@@ -36,7 +36,7 @@ export function useNotificationSettings(): NotificationSettingsState {
             { notificationsOn: isOn },
             {
                 onError: (error) =>
-                    showErrorToast(
+                    presentErrorToast(
                         `Couldn’t turn notifications ${isOn ? 'on' : 'off'}`,
                         { description: getErrorMessage(error) }
                     ),

@@ -20,7 +20,7 @@ import {
     retryPendingPost,
     usePendingScores,
 } from '@/stores/pendingPostsStore';
-import { showStorageErrorToast } from '@/toast';
+import { presentStorageErrorToast } from '@/toast';
 
 export interface PastedScores {
     entries: PastedScore[];
@@ -106,7 +106,7 @@ export function usePastedScores(
                 .filter((_, index) => entries[index]?.status.kind === 'ready')
                 .map(({ post }) => post);
             setIsSaving(true);
-            await addPendingPosts(posts).catch(showStorageErrorToast);
+            await addPendingPosts(posts).catch(presentStorageErrorToast);
             setIsSaving(false);
         },
         retryScore: retryPendingPost,

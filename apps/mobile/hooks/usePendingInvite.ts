@@ -9,7 +9,7 @@ import {
     setPendingInvite,
     usePendingInviteStore,
 } from '@/stores/pendingInviteStore';
-import { showErrorToast } from '@/toast';
+import { presentErrorToast } from '@/toast';
 
 export interface PendingInvite {
     /** Null while a copied invite link is offered for pasting. */
@@ -26,7 +26,7 @@ function pasteInvite(text: string): void {
         setPendingInvite(code);
     } else {
         const { title, description } = JOIN_PROBLEMS.noCodePasted;
-        showErrorToast(title, { description });
+        presentErrorToast(title, { description });
     }
 }
 

@@ -2,7 +2,7 @@ import { type GameId, getGame } from '@daymedal/domain';
 
 import { useServices } from '@/api/services';
 import { setOpenedGame } from '@/stores/openedGameStore';
-import { showErrorToast } from '@/toast';
+import { presentErrorToast } from '@/toast';
 
 /** Opens a game's page; Paste is offered when the user comes back. */
 export function usePlayGame(): (gameId: GameId) => void {
@@ -12,7 +12,9 @@ export function usePlayGame(): (gameId: GameId) => void {
         setOpenedGame({ gameId, openedAt: new Date().toISOString() });
         links.openUrl(playUrl).catch(() => {
             setOpenedGame(null);
-            showErrorToast(`Couldn’t open ${name}.`, { description: playUrl });
+            presentErrorToast(`Couldn’t open ${name}.`, {
+                description: playUrl,
+            });
         });
     };
 }

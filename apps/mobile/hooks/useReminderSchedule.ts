@@ -8,7 +8,7 @@ import { useUser } from '@/hooks/useUser';
 import { createReminders, type Reminder } from '@/lib/reminders';
 import { useReminderStore } from '@/stores/notificationStores';
 import { usePendingPostsStore } from '@/stores/pendingPostsStore';
-import { showErrorToast } from '@/toast';
+import { presentErrorToast } from '@/toast';
 
 /** Keeps the phone's scheduled reminders in step with what is unplayed. */
 export function useReminderSchedule(): void {
@@ -45,7 +45,7 @@ export function useReminderSchedule(): void {
             scheduledJsonRef.current = json;
             notifications.replaceReminders(reminders).catch(() => {
                 scheduledJsonRef.current = undefined;
-                showErrorToast('Couldn’t update your daily reminder.');
+                presentErrorToast('Couldn’t update your daily reminder.');
             });
         }
 

@@ -9,7 +9,7 @@ import { Keyboard } from 'react-native';
 
 import { useRenameBoard } from '@/api/calls/leaderboardHooks';
 import { getErrorMessage } from '@/api/errors';
-import { showSuccessToast } from '@/toast';
+import { presentSuccessToast } from '@/toast';
 
 export interface RenameForm {
     name: string;
@@ -42,7 +42,7 @@ export function useRenameForm(boardId: string, savedName: string): RenameForm {
                 // Text typed during the request stays, as an unsaved change.
                 setDraft((current) => (current === name ? null : current));
                 Keyboard.dismiss();
-                showSuccessToast('Name saved');
+                presentSuccessToast('Name saved');
             },
             onError: (failure) => setError(getErrorMessage(failure)),
         });

@@ -1,6 +1,6 @@
 import { useUserRefreshOnForeground } from '@/api/calls/userHooks';
 import { useReactionEvents } from '@/api/realtime/useReactionEvents';
-import { useRealtimeConnection } from '@/api/realtime/useRealtimeConnection';
+import { useSocketSync } from '@/api/realtime/useSocketSync';
 import { useNotificationCleanup } from '@/hooks/useNotificationCleanup';
 import { usePushTokenRegistration } from '@/hooks/usePushTokenRegistration';
 import { useReminderSchedule } from '@/hooks/useReminderSchedule';
@@ -21,7 +21,7 @@ export function AppListeners(): null {
 
 /** Hooks that run from the moment Home exists until sign-out. */
 export function SignedInListeners(): null {
-    useRealtimeConnection();
+    useSocketSync();
     useUserRefreshOnForeground();
     useReactionEvents();
     useBoardRemovals();

@@ -13,7 +13,11 @@ import {
     addSharedScores,
     useSharedScoresStore,
 } from '@/stores/sharedScoresStore';
-import { showErrorToast, showStorageErrorToast, showToast } from '@/toast';
+import {
+    presentErrorToast,
+    presentStorageErrorToast,
+    presentInfoToast,
+} from '@/toast';
 
 async function receiveScores(
     { scores, refusals }: Extract<TextContent, { kind: 'scores' }>,
@@ -29,12 +33,12 @@ async function receiveScores(
         scores.map((score) => createPendingScore(score, sharedAt, unsentPosts))
     );
     if (status === 'inSetup') {
-        showToast('Score saved', {
+        presentInfoToast('Score saved', {
             description: 'It posts as soon as you’re set up.',
         });
     }
     if (refusals.length > 0) {
-        showErrorToast('Part of that share was left out', {
+        presentErrorToast('Part of that share was left out', {
             description: refusals.map(({ message }) => message).join('\n'),
         });
     }
@@ -55,7 +59,7 @@ async function receiveShare(
     } else if (status === 'ready') {
         openAboveHome({ name: 'Paste', params: { text, isShared: true } });
     } else {
-        showErrorToast('Couldn’t read a score from that share.', {
+        presentErrorToast('Couldn’t read a score from that share.', {
             description: content.refusals[0]?.message,
         });
     }
@@ -68,7 +72,7 @@ export function ShareListener(): ReactNode {
     return (
         <ShareReceiver
             onShare={(text) =>
-                receiveShare(text, status).catch(showStorageErrorToast)
+                receiveShare(text, status).catch(presentStorageErrorToast)
             }
         />
     );

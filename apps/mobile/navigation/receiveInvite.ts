@@ -1,7 +1,7 @@
 import { openAboveHome } from '@/navigation/routes';
 import { setPendingInvite } from '@/stores/pendingInviteStore';
 import type { SessionStatus } from '@/stores/sessionStore';
-import { showToast } from '@/toast';
+import { presentInfoToast } from '@/toast';
 
 /** Opens Join for `code`, or remembers it until Setup is finished. */
 export function receiveInvite(code: string, status: SessionStatus): void {
@@ -12,7 +12,7 @@ export function receiveInvite(code: string, status: SessionStatus): void {
     setPendingInvite(code);
     // Sign-in shows the invite on a card instead.
     if (status === 'inSetup') {
-        showToast('Invite saved', {
+        presentInfoToast('Invite saved', {
             description: 'You’ll join as soon as you’re set up.',
         });
     }

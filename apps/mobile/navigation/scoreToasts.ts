@@ -17,7 +17,11 @@ import {
     type PendingScore,
     retryPendingPost,
 } from '@/stores/pendingPostsStore';
-import { showErrorToast, showSuccessToast, showToast } from '@/toast';
+import {
+    presentErrorToast,
+    presentSuccessToast,
+    presentInfoToast,
+} from '@/toast';
 
 function showPostedToast(
     title: string,
@@ -29,7 +33,7 @@ function showPostedToast(
     const dayPrefix = puzzleDay === today ? '' : `${day} · `;
     const [firstPlacement] = placements;
     if (!firstPlacement) {
-        showSuccessToast(`${title} saved`, {
+        presentSuccessToast(`${title} saved`, {
             description: `${dayPrefix}You have no ${getGameNoun(gameId)} leaderboard yet.`,
             action: {
                 label: 'Create one',
@@ -42,7 +46,7 @@ function showPostedToast(
     const ranks = placements.map(
         ({ rank, boardName }) => `${formatOrdinal(rank)} in ${boardName}`
     );
-    showSuccessToast(`${title} posted`, {
+    presentSuccessToast(`${title} posted`, {
         description: `${dayPrefix}${formatNames(ranks)}`,
         action: {
             label: 'View',
@@ -66,15 +70,15 @@ export function showScoreToast(
         case 'posted':
             return showPostedToast(title, outcome.score, home);
         case 'alreadyPosted':
-            return showToast(ALREADY_POSTED_MESSAGE, {
+            return presentInfoToast(ALREADY_POSTED_MESSAGE, {
                 description: `Your first ${getGameNoun(post.gameId)} score for that puzzle counts.`,
             });
         case 'waiting':
-            return showToast(`${title} saved`, {
+            return presentInfoToast(`${title} saved`, {
                 description: `${describeWaiting(onlineManager.isOnline())}.`,
             });
         case 'failed':
-            return showErrorToast(`${title} wasn’t posted`, {
+            return presentErrorToast(`${title} wasn’t posted`, {
                 description: outcome.message,
                 action: {
                     label: 'Retry',

@@ -17,7 +17,7 @@ import {
     removePendingPost,
     usePendingPostsStore,
 } from '@/stores/pendingPostsStore';
-import { showToast } from '@/toast';
+import { presentInfoToast } from '@/toast';
 
 const EXPLANATIONS = {
     left: 'You left',
@@ -62,7 +62,7 @@ function handleRemoval(
     // A repeated report of the same removal finds neither, and stays silent.
     if (board || wasOpen) {
         const boardName = board ? `“${board.name}”` : 'that leaderboard';
-        showToast(`${EXPLANATIONS[reason]} ${boardName}.`);
+        presentInfoToast(`${EXPLANATIONS[reason]} ${boardName}.`);
     }
 }
 

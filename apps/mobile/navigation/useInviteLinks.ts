@@ -6,7 +6,7 @@ import { receiveInvite } from '@/navigation/receiveInvite';
 import type { Adapters } from '@/platform/adapters';
 import { usePendingInviteStore } from '@/stores/pendingInviteStore';
 import { useSessionStatus } from '@/stores/sessionStore';
-import { showErrorToast } from '@/toast';
+import { presentErrorToast } from '@/toast';
 
 /** Looks for an invite that was opened before the app was installed. */
 async function checkInstallInvite(adapters: Adapters): Promise<void> {
@@ -36,7 +36,7 @@ export function useInviteLinks(): void {
             return;
         }
         if (link.code === null) {
-            showErrorToast('That invite link is incomplete', {
+            presentErrorToast('That invite link is incomplete', {
                 description: 'Ask your friend to send it again.',
             });
         } else {

@@ -9,7 +9,11 @@ import {
     clearPendingInvite,
     usePendingInviteStore,
 } from '@/stores/pendingInviteStore';
-import { showErrorToast, showSuccessToast, showToast } from '@/toast';
+import {
+    presentErrorToast,
+    presentSuccessToast,
+    presentInfoToast,
+} from '@/toast';
 
 const BASE_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 60_000;
@@ -30,10 +34,10 @@ function reportJoined({ id: boardId, name }: Board): void {
     const openBoard = (): void =>
         openAboveHome({ name: 'Leaderboard', params: { boardId } });
     if (isHomeOnTop()) {
-        showSuccessToast(`You joined ${name}`);
+        presentSuccessToast(`You joined ${name}`);
         openBoard();
     } else {
-        showSuccessToast(`You joined ${name}`, {
+        presentSuccessToast(`You joined ${name}`, {
             action: { label: 'Open', onClick: openBoard },
         });
     }
@@ -46,7 +50,7 @@ function reportRefusal(code: string, error: Error): void {
     if (isHomeOnTop()) {
         openJoin();
     } else {
-        showErrorToast(`Couldn’t use invite ${code}`, {
+        presentErrorToast(`Couldn’t use invite ${code}`, {
             description: error.message,
             action: { label: 'View', onClick: openJoin },
         });
@@ -70,7 +74,7 @@ export function usePendingInviteJoin(): void {
             return;
         }
         if (failureCount === 0) {
-            showToast('Your invite is saved', {
+            presentInfoToast('Your invite is saved', {
                 description: 'You’ll join as soon as we can reach Daymedal.',
             });
         }

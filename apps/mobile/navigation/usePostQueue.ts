@@ -14,7 +14,7 @@ import {
     removeSharedScores,
     useSharedScoresStore,
 } from '@/stores/sharedScoresStore';
-import { showStorageErrorToast } from '@/toast';
+import { presentStorageErrorToast } from '@/toast';
 
 /** Runs the queue, feeds it the shared scores, and reports results in toasts. */
 export function usePostQueue(): void {
@@ -55,7 +55,9 @@ export function usePostQueue(): void {
             return undefined;
         }
         const queueScores = (): void =>
-            void queueSharedScores(sharedScores).catch(showStorageErrorToast);
+            void queueSharedScores(sharedScores).catch(
+                presentStorageErrorToast
+            );
         if (!isJoining) {
             queueScores();
             return undefined;

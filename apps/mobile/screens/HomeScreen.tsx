@@ -20,7 +20,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { usePasskeyOffer } from '@/hooks/usePasskeyOffer';
 import { usePlayGame } from '@/hooks/usePlayGame';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useRollover } from '@/hooks/useRollover';
 import { useSheet } from '@/hooks/useSheet';
 import { useUser } from '@/hooks/useUser';
@@ -36,7 +36,7 @@ export function HomeScreen(): ReactNode {
         homeQuery.data
     );
     const now = useRollover(homeQuery.data && getNextRollover(homeQuery.data));
-    const refreshProps = usePullToRefresh(homeQuery.refetch);
+    const refreshProps = useRefreshControl(homeQuery.refetch);
     const pendingScores = usePendingScores();
     const playGame = usePlayGame();
     const updateMembership = useUpdateMembership();

@@ -18,7 +18,7 @@ import { useSheet } from '@/hooks/useSheet';
 import { useUser } from '@/hooks/useUser';
 import type { ScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme';
-import { showErrorToast, showSuccessToast } from '@/toast';
+import { presentErrorToast, presentSuccessToast } from '@/toast';
 
 export function InviteScreen({ route }: ScreenProps<'Invite'>): ReactNode {
     const boardQuery = useLeaderboardQuery(route.params.boardId);
@@ -50,22 +50,22 @@ function BoardInvite({ board }: { board: Board }): ReactNode {
 
     async function copyText(text: string, confirmation: string): Promise<void> {
         await clipboard.copyText(text);
-        showSuccessToast(confirmation);
+        presentSuccessToast(confirmation);
     }
 
     function shareInvite(): void {
         openShareSheet(
             createInviteMessage({ ...board, boardName: board.name })
         ).catch(() =>
-            showErrorToast('Couldn’t open sharing. Copy the link instead.')
+            presentErrorToast('Couldn’t open sharing. Copy the link instead.')
         );
     }
 
     function replaceCode(): void {
         replaceMutation.mutate(undefined, {
-            onSuccess: () => showSuccessToast('Code replaced'),
+            onSuccess: () => presentSuccessToast('Code replaced'),
             onError: (error) =>
-                showErrorToast('Couldn’t replace the code', {
+                presentErrorToast('Couldn’t replace the code', {
                     description: getErrorMessage(error),
                 }),
         });

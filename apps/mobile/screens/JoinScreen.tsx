@@ -17,7 +17,7 @@ import { Text } from '@/components/ui/Text';
 import { type JoinForm, useJoinForm } from '@/hooks/useJoinForm';
 import { openAboveHome, type ScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme';
-import { showSuccessToast } from '@/toast';
+import { presentSuccessToast } from '@/toast';
 
 /** A longer name wraps the button's label on the narrowest phone. */
 const MAX_BUTTON_NAME_LENGTH = 20;
@@ -41,7 +41,7 @@ function openBoard(boardId: string): void {
 }
 
 function openJoinedBoard(board: Board): void {
-    showSuccessToast(`You joined ${board.name}`);
+    presentSuccessToast(`You joined ${board.name}`);
     openBoard(board.id);
 }
 

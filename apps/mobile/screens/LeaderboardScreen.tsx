@@ -17,7 +17,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Skeleton, SkeletonRows } from '@/components/ui/Skeleton';
 import { useLeaderboardDay } from '@/hooks/useLeaderboardDay';
 import { usePlayGame } from '@/hooks/usePlayGame';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useScoreReadState } from '@/hooks/useScoreReadState';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -42,7 +42,7 @@ export function LeaderboardScreen({
         requestedDay,
         showToday
     );
-    const pullToRefresh = usePullToRefresh(query.refetch);
+    const pullToRefresh = useRefreshControl(query.refetch);
     const toggleReaction = useToggleReaction(boardId);
     const { mutate: createReadMarks } = useCreateReadMarks();
     const playGame = usePlayGame();

@@ -14,7 +14,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { useBoardMember } from '@/hooks/useBoardMember';
 import { useMemberBlock } from '@/hooks/useMemberBlock';
 import { usePlayGame } from '@/hooks/usePlayGame';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useUser } from '@/hooks/useUser';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -34,7 +34,7 @@ export function MemberStatsScreen({
     const isViewer = useUser().id === userId;
     const { boardQuery, member, hasLeft } = useBoardMember(boardId, userId);
     const statsQuery = useMemberStatsQuery(boardId, userId);
-    const pullToRefresh = usePullToRefresh(statsQuery.refetch);
+    const pullToRefresh = useRefreshControl(statsQuery.refetch);
     const block = useMemberBlock(userId);
     const playGame = usePlayGame();
     const board = boardQuery.data;

@@ -10,7 +10,7 @@ import { classifyText } from '@/lib/classifyText';
 import { openAboveHome, type ScreenProps } from '@/navigation/routes';
 import { PastedScoresView } from '@/screens/PastedScoresView';
 import { getServerTime } from '@/stores/clockStore';
-import { showErrorToast } from '@/toast';
+import { presentErrorToast } from '@/toast';
 
 interface PastedTextProps {
     text: string;
@@ -64,7 +64,7 @@ function PastedText({
         // The screen would not change, so the press would seem to be ignored.
         const next = classifyText(nextText, getServerTime());
         if (!isShared && JSON.stringify(next) === JSON.stringify(content)) {
-            showErrorToast('Still no score on the clipboard.');
+            presentErrorToast('Still no score on the clipboard.');
         }
         onPaste(nextText);
     }

@@ -19,7 +19,7 @@ import { playHaptic } from '@/haptics';
 import { useCooldown } from '@/hooks/useCooldown';
 import { readSignInCode } from '@/lib/signInCode';
 import type { ScreenProps } from '@/navigation/routes';
-import { showSuccessToast } from '@/toast';
+import { presentSuccessToast } from '@/toast';
 
 const RESEND_COOLDOWN_SECONDS = 30;
 
@@ -61,7 +61,7 @@ export function VerifyCodeScreen({
             onSuccess() {
                 setCode('');
                 restart();
-                showSuccessToast('New code sent');
+                presentSuccessToast('New code sent');
             },
         });
     }

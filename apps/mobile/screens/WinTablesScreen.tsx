@@ -13,7 +13,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Skeleton, SkeletonRows } from '@/components/ui/Skeleton';
 import { StatusView } from '@/components/ui/StatusView';
 import { usePlayGame } from '@/hooks/usePlayGame';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useRefreshControl } from '@/hooks/useRefreshControl';
 import {
     formatPeriodRange,
     listWinEntries,
@@ -108,7 +108,7 @@ export function WinTablesScreen({
     const [period, setPeriod] = useState<WinPeriod>('week');
     const boardQuery = useLeaderboardQuery(boardId);
     const tablesQuery = useWinTablesQuery(boardId, puzzleDay);
-    const pullToRefresh = usePullToRefresh(tablesQuery.refetch);
+    const pullToRefresh = useRefreshControl(tablesQuery.refetch);
     const board = boardQuery.data;
 
     useLayoutEffect(() => {

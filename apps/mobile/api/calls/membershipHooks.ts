@@ -18,7 +18,7 @@ import { queryKeys } from '@/api/queryKeys';
 import { useServices } from '@/api/services';
 import type { Member, MembershipChanges } from '@/api/types';
 import { createWriteTracker } from '@/api/writeSeries';
-import { showErrorToast, showSuccessToast } from '@/toast';
+import { presentErrorToast, presentSuccessToast } from '@/toast';
 
 export interface MembershipUpdate extends MembershipChanges {
     boardId: string;
@@ -97,7 +97,7 @@ export function useUpdateMembership(): UseMutationResult<
             series.savedValue = update;
         },
         onError(error, update) {
-            showErrorToast(getFailureMessage(update), {
+            presentErrorToast(getFailureMessage(update), {
                 description: getErrorMessage(error),
             });
         },
@@ -124,7 +124,7 @@ export function useLeaveBoard(
             if (hasErrorCode(error, 'boardNotFound')) {
                 reportBoardRemoval({ boardId, reason: 'unknown' });
             } else {
-                showErrorToast('Couldn’t leave the leaderboard.', {
+                presentErrorToast('Couldn’t leave the leaderboard.', {
                     description: getErrorMessage(error),
                 });
             }
@@ -149,10 +149,10 @@ export function useMemberRemovals(boardId: string): MemberRemovals {
             await queryClient.invalidateQueries({
                 queryKey: queryKeys.board(boardId),
             });
-            showSuccessToast(`Removed ${name}`);
+            presentSuccessToast(`Removed ${name}`);
         },
         onError: (error, { name }) =>
-            showErrorToast(`Couldn’t remove ${name}.`, {
+            presentErrorToast(`Couldn’t remove ${name}.`, {
                 description: getErrorMessage(error),
             }),
     });

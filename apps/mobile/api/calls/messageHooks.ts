@@ -20,7 +20,7 @@ import {
     addPendingPosts,
     type PendingMessage,
 } from '@/stores/pendingPostsStore';
-import { showErrorToast } from '@/toast';
+import { presentErrorToast } from '@/toast';
 
 /** Queues a message; the queue worker sends it with `deliverMessage`. */
 export function queueMessage(boardId: string, draft: Draft): void {
@@ -35,7 +35,7 @@ export function queueMessage(boardId: string, draft: Draft): void {
         },
     ]).catch(() => {
         setDraft(boardId, draft);
-        showErrorToast('Couldn’t save your message on this phone.');
+        presentErrorToast('Couldn’t save your message on this phone.');
     });
 }
 
@@ -55,7 +55,7 @@ export async function deliverMessage(
 
 function createErrorHandler(title: string): (error: Error) => void {
     return (error) =>
-        showErrorToast(title, { description: getErrorMessage(error) });
+        presentErrorToast(title, { description: getErrorMessage(error) });
 }
 
 /** A failure leaves the edit open in the composer. */

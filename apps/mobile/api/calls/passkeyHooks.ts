@@ -11,7 +11,7 @@ import { useServices } from '@/api/services';
 import type { Passkey } from '@/api/types';
 import { PASSKEY_REQUIREMENTS, type PasskeyFailure } from '@/lib/passkeyErrors';
 import { closePasskeyOffer } from '@/stores/passkeyOfferStore';
-import { showErrorToast, showSuccessToast } from '@/toast';
+import { presentErrorToast, presentSuccessToast } from '@/toast';
 
 export function usePasskeysQuery(): UseQueryResult<Passkey[]> {
     const { api } = useServices();
@@ -60,18 +60,18 @@ export function useAddPasskey(): UseMutationResult<
         async onSuccess(result) {
             if (typeof result !== 'string') {
                 closePasskeyOffer();
-                showSuccessToast('Passkey added');
+                presentSuccessToast('Passkey added');
                 await queryClient.invalidateQueries({
                     queryKey: queryKeys.passkeys(),
                 });
             } else if (result !== 'cancelled') {
                 // On iOS, the library reports a duplicate as an unknown error.
-                showErrorToast('Couldn’t add a passkey.', {
+                presentErrorToast('Couldn’t add a passkey.', {
                     description: `This phone may have one already. If not, turn on ${PASSKEY_REQUIREMENTS}.`,
                 });
             }
         },
-        onError: (error) => showErrorToast(getErrorMessage(error)),
+        onError: (error) => presentErrorToast(getErrorMessage(error)),
     });
 }
 
@@ -91,6 +91,6 @@ export function useDeletePasskey(): UseMutationResult<void, Error, string> {
                 (passkeys) => passkeys?.filter((passkey) => passkey.id !== id)
             );
         },
-        onError: (error) => showErrorToast(getErrorMessage(error)),
+        onError: (error) => presentErrorToast(getErrorMessage(error)),
     });
 }

@@ -9,7 +9,7 @@ import { createWriteTracker, type WriteSeries } from '@/api/writeSeries';
 import { playHaptic } from '@/haptics';
 import { findUserReaction, type ReactionKey } from '@/lib/reactions';
 import { useUserStore } from '@/stores/sessionStore';
-import { showErrorToast } from '@/toast';
+import { presentErrorToast } from '@/toast';
 
 export interface ReactionToggle extends Omit<ReactionInput, 'boardId'> {
     /** The target's reactions as they are on screen. */
@@ -53,7 +53,7 @@ export function useToggleReaction(
             }
         },
         onError: (error) =>
-            showErrorToast('Couldn’t save your reaction.', {
+            presentErrorToast('Couldn’t save your reaction.', {
                 description: getErrorMessage(error),
             }),
         onSettled(_result, _error, { key, series, unsubscribe }) {

@@ -12,7 +12,7 @@ import type { MessageHistory } from '@/api/messageCache';
 import { queryKeys } from '@/api/queryKeys';
 import { useServices } from '@/api/services';
 import type { Member, ReportInput } from '@/api/types';
-import { showErrorToast, showSuccessToast } from '@/toast';
+import { presentErrorToast, presentSuccessToast } from '@/toast';
 
 export function useBlockedUsersQuery(): UseQueryResult<Member[]> {
     const { api } = useServices();
@@ -30,10 +30,10 @@ export function useBlockUser(): UseMutationResult<unknown, Error, Member> {
         mutationFn: ({ userId }: Member) => api.blockUser({ userId }),
         async onSuccess(_result, member) {
             await applyCachedBlock(queryClient, member, true);
-            showSuccessToast(`Blocked ${member.name}`);
+            presentSuccessToast(`Blocked ${member.name}`);
         },
         onError: (error, member) =>
-            showErrorToast(`Couldn’t block ${member.name}.`, {
+            presentErrorToast(`Couldn’t block ${member.name}.`, {
                 description: getErrorMessage(error),
             }),
     });
@@ -45,10 +45,10 @@ export function useUnblockUser(): UseMutationResult<unknown, Error, Member> {
         mutationFn: ({ userId }: Member) => api.unblockUser({ userId }),
         async onSuccess(_result, member) {
             await applyCachedBlock(queryClient, member, false);
-            showSuccessToast(`Unblocked ${member.name}`);
+            presentSuccessToast(`Unblocked ${member.name}`);
         },
         onError: (error, member) =>
-            showErrorToast(`Couldn’t unblock ${member.name}.`, {
+            presentErrorToast(`Couldn’t unblock ${member.name}.`, {
                 description: getErrorMessage(error),
             }),
     });

@@ -10,7 +10,7 @@ import { type Services, useServices } from '@/api/services';
 import type { User, UserChanges } from '@/api/types';
 import type { PickedPhoto } from '@/platform/photos';
 import { setUser, useUserStore } from '@/stores/sessionStore';
-import { showToast } from '@/toast';
+import { presentInfoToast } from '@/toast';
 
 /** Leaderboards and chats hold their own copies of the name and icon. */
 function applySavedUser({ queryClient }: Services, user: User): void {
@@ -64,7 +64,7 @@ export function useDeleteAccount(): UseMutationResult<void, Error, void> {
     return useMutation({
         async mutationFn() {
             await session.endAfter(() => api.deleteMe());
-            showToast('Your account has been deleted.');
+            presentInfoToast('Your account has been deleted.');
         },
     });
 }

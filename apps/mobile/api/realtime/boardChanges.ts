@@ -3,7 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import { refetchMessages } from '@/api/messageCache';
 import { queryKeys } from '@/api/queryKeys';
-import type { RealtimeClient } from '@/api/realtime/realtimeClient';
+import type { SocketClient } from '@/api/realtime/socketClient';
 
 type BoardChange = UserEvents['board:changed'];
 
@@ -47,7 +47,7 @@ function applyChanges(queryClient: QueryClient, changes: BoardChange[]): void {
 
 /** Invalidates what `board:changed` events affect; returns the unsubscriber. */
 export function subscribeToBoardChanges(
-    realtime: RealtimeClient,
+    realtime: SocketClient,
     queryClient: QueryClient
 ): () => void {
     const batch: BoardChange[] = [];

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import type { RealtimeClient } from '@/api/realtime/realtimeClient';
+import type { SocketClient } from '@/api/realtime/socketClient';
 import { useServices } from '@/api/services';
 
 interface Room {
@@ -12,7 +12,7 @@ interface Room {
 const roomsByBoardId = new Map<string, Room>();
 
 function sendRoomRequest(
-    realtime: RealtimeClient,
+    realtime: SocketClient,
     name: 'board:join' | 'board:leave',
     boardId: string,
     onAcknowledged?: () => void
@@ -24,7 +24,7 @@ function sendRoomRequest(
     }
 }
 
-function joinRoom(realtime: RealtimeClient, boardId: string): Room {
+function joinRoom(realtime: SocketClient, boardId: string): Room {
     const joinListeners = new Set<() => void>();
     const sendJoin = (): void =>
         sendRoomRequest(realtime, 'board:join', boardId, () =>

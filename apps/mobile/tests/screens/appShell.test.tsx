@@ -11,7 +11,7 @@ import {
     pressButton,
     renderApp,
 } from '@/tests/support/renderApp';
-import { showToast } from '@/toast';
+import { presentInfoToast } from '@/toast';
 
 it('recovers from a cached response that cannot be rendered', async () => {
     const { server, phone } = await renderApp();
@@ -53,7 +53,9 @@ it('announces a toast on iOS, which has no live regions', async () => {
     );
     announce.mockClear();
 
-    await act(async () => showToast('Posted', { description: 'Wordle 3/6' }));
+    await act(async () =>
+        presentInfoToast('Posted', { description: 'Wordle 3/6' })
+    );
 
     expect(announce.mock.calls).toEqual(
         Platform.OS === 'ios' ? [['Posted\nWordle 3/6', { queue: true }]] : []

@@ -26,7 +26,7 @@ import {
     renderApp,
 } from '@/tests/support/renderApp';
 import { setForeground, WORDLE_TEXT } from '@/tests/support/scores';
-import { showToast } from '@/toast';
+import { presentInfoToast } from '@/toast';
 
 const SESSION_REQUIRED = createRefusal(401, 'sessionRequired', 'Sign in.');
 const ACCOUNT_DATA = /alex|maya|family|wordle 2,031|test-token/gi;
@@ -202,7 +202,7 @@ describe('signing out', () => {
     it('dismisses the account’s toasts', async () => {
         await renderApp();
         await act(async () =>
-            showToast('Posted to Family', {
+            presentInfoToast('Posted to Family', {
                 action: { label: 'View', onClick() {} },
             })
         );

@@ -2,10 +2,10 @@ import { onlineManager } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { getErrorMessage } from '@/api/errors';
-import { showErrorToast } from '@/toast';
+import { presentErrorToast } from '@/toast';
 
 /** Returns `RefreshControl` props that spin for a pull only, not for every refetch. */
-export function usePullToRefresh(
+export function useRefreshControl(
     refetch: () => Promise<{ error: Error | null }>
 ): {
     refreshing: boolean;
@@ -22,7 +22,7 @@ export function usePullToRefresh(
         const { error } = await refetch();
         setRefreshing(false);
         if (error) {
-            showErrorToast(getErrorMessage(error));
+            presentErrorToast(getErrorMessage(error));
         }
     }
 

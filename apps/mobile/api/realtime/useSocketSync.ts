@@ -5,7 +5,7 @@ import { subscribeToBoardChanges } from '@/api/realtime/boardChanges';
 import { useServices } from '@/api/services';
 
 /** Keeps the socket connected and the cache current while a user is signed in. */
-export function useRealtimeConnection(): void {
+export function useSocketSync(): void {
     const { realtime, queryClient } = useServices();
 
     useEffect(() => {

@@ -15,7 +15,7 @@ const MAX_RECONNECTION_DELAY_MS = 15_000;
 
 type Events = ServerEvents & { connect: undefined };
 
-export interface RealtimeClient {
+export interface SocketClient {
     /** Connects now, without waiting for the backoff; a no-op if connected. */
     connect(): void;
     disconnect(): void;
@@ -32,10 +32,10 @@ export interface RealtimeClient {
     ): Promise<ClientRequests[Name]['result']>;
 }
 
-export function createRealtimeClient(
+export function createSocketClient(
     adapters: Adapters,
     onSessionExpired: () => void
-): RealtimeClient {
+): SocketClient {
     const socket: Socket = adapters.createSocket(adapters.serverUrl, {
         autoConnect: false,
         // Long polling would need sticky sessions behind a load balancer.
