@@ -110,7 +110,7 @@ describe('the system paste control', () => {
 
         await pressButton('Paste a score');
 
-        expect(await screen.findByText(/Couldn’t read/)).toBeOnTheScreen();
+        expect(await screen.findByText(/Couldn't read/)).toBeOnTheScreen();
     });
 
     it('pastes text copied in another app without a clipboard read', async () => {
