@@ -14,12 +14,24 @@ const DISCARD_REPLAYED_INTENT = `${TAG}
     `;
 
 /**
- * A link that restores the activity arrives here before JavaScript runs.
- * `Linking.getInitialURL` finds it only if it becomes the activity's intent.
+ * A link or share that restores the activity arrives here before JavaScript
+ * runs, so it is stored where the app looks for a launch intent: the activity
+ * for `Linking.getInitialURL`, and the singleton for expo-share-intent, which
+ * itself fills it in `onCreate` only.
  */
-const STORE_NEW_INTENT = `override fun onNewIntent(intent: android.content.Intent) {
+const STORE_NEW_INTENT = `private var hasResumed = false
+
+  override fun onResume() {
+    super.onResume()
+    hasResumed = true
+  }
+
+  override fun onNewIntent(intent: android.content.Intent) {
     super.onNewIntent(intent)
     setIntent(intent)
+    if (!hasResumed && intent.type != null) {
+      expo.modules.shareintent.ExpoShareIntentSingleton.intent = intent
+    }
   }
 
   `;
