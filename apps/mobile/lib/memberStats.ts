@@ -4,6 +4,7 @@ import {
     getGame,
     getPuzzleDate,
     getWeekStartDay,
+    RECENT_DAY_COUNT,
 } from '@daymedal/domain';
 import dayjs from 'dayjs';
 
@@ -11,7 +12,6 @@ import type { MemberStats } from '@/api/types';
 import { type Medal, MEDALS } from '@/lib/standings';
 import { formatCount } from '@/lib/text';
 
-export const RECENT_DAY_COUNT = 30;
 const DAYS_PER_WEEK = 7;
 
 type RecentStats = Pick<MemberStats, 'currentPuzzleDay' | 'recentScores'>;

@@ -45,4 +45,5 @@ export * from './limits';
 export * from './profile';
 export * from './reactions';
 export * from './socketEvents';
+export * from './standings';
 export * from './userInput';

@@ -1,3 +1,5 @@
+import { LATE_DAY_COUNT } from '@daymedal/domain';
+
 import type { NoticeProps } from '@/components/paste/Notice';
 import {
     ALREADY_POSTED_MESSAGE,
@@ -5,8 +7,6 @@ import {
     type PastedScore,
 } from '@/lib/scoreStatus';
 import { formatCount } from '@/lib/text';
-
-const LATE_DAY_COUNT = 2;
 
 function getPreviewNotice({
     puzzleDay,

@@ -1,4 +1,4 @@
-import type { GameId } from '@daymedal/domain';
+import { type GameId, RECENT_DAY_COUNT } from '@daymedal/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -12,7 +12,6 @@ import {
     type DayResult,
     describeRecentScores,
     formatRecentRange,
-    RECENT_DAY_COUNT,
 } from '@/lib/memberStats';
 import { type ColorName, createStyles, radius, spacing } from '@/theme';
 

@@ -1,14 +1,13 @@
 import {
     type GameId,
     getGame,
+    LATE_DAY_COUNT,
     type ParsedScore,
     parseShareText,
 } from '@daymedal/domain';
 
 import { ApiError } from '@/errors';
 import { getCurrentPuzzle } from '@/timeZones';
-
-const LATE_DAY_COUNT = 2;
 
 /** The highest value of PostgreSQL's `integer`. */
 const UNSOLVED_SORT_KEY = 2 ** 31 - 1;

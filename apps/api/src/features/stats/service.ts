@@ -1,4 +1,4 @@
-import { type GameId, getGame } from '@daymedal/domain';
+import { type GameId, getGame, RECENT_DAY_COUNT } from '@daymedal/domain';
 
 import type { Caller, ServiceContext } from '@/context';
 import type { Queryable } from '@/database/database';
@@ -14,8 +14,6 @@ import {
 } from '@/features/stats/queries';
 import type { MemberStats } from '@/features/stats/schemas';
 import { getCurrentPuzzle } from '@/timeZones';
-
-const RECENT_DAY_COUNT = 30;
 
 async function getDistribution(
     database: Queryable,
